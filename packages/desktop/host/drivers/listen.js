@@ -1,0 +1,44 @@
+// The proxy's loopback socket, over node:http.
+import { pipeline } from 'node:stream/promises'
+import { MAX_BODY_BYTES } from '@pleat/core/limits'
+import { listenOnLoopback } from '../loopback.js'
+
+/** @returns {Promise<Uint8Array | null>} Null for a body past the limit. */
+async function readBody(req) {
+  if (Number(req.headers['content-length']) > MAX_BODY_BYTES) return null
+  const chunks = []
+  let length = 0
+  for await (const chunk of req.iterator({ destroyOnReturn: false })) {
+    length += chunk.length
+    if (length > MAX_BODY_BYTES) return null
+    chunks.push(chunk)
+  }
+  return Buffer.concat(chunks)
+}
+
+async function answer(handle, req, res) {
+  const leaving = new AbortController()
+  res.on('close', () => {
+    if (!res.writableFinished) leaving.abort()
+  })
+
+  const body = await readBody(req)
+  if (!body) {
+    res.writeHead(413, { connection: 'close' }).end()
+    return
+  }
+
+  const { method, url, headers } = req
+  const response = await handle({ method, url, headers, body, signal: leaving.signal })
+  res.writeHead(response.status, response.headers)
+  if (response.body?.[Symbol.asyncIterator]) await pipeline(response.body, res)
+  else res.end(response.body)
+}
+
+/** @type {import('@pleat/core/drivers').Listen} */
+export async function listen(handle) {
+  const { server, port, close } = await listenOnLoopback()
+  // Cutting the connection is the only way to tell a client that a body is incomplete.
+  server.on('request', (req, res) => answer(handle, req, res).catch(() => res.destroy()))
+  return { port, close }
+}
