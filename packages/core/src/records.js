@@ -1,4 +1,4 @@
-// The records that the library hands out. All are JSON; times are milliseconds since 1970.
+// The records that the library returns. All are JSON; timestamps are Unix milliseconds.
 
 /**
  * @typedef {object} Root
@@ -9,14 +9,15 @@
  * @property {string | null} host
  * @property {number} port
  * @property {string | null} share
- * @property {string} basePath "/" for the top of the share.
+ * @property {string} basePath "/" for the root of the share.
  * @property {string | null} username
- * @property {string} passwordRef Its key in secure storage.
+ * @property {string} passwordRef The password's key in secure storage.
  * @property {number} createdAt
  * @property {number | null} lastReachable
- * @property {RootStatus} status For a local root, 'needs-sign-in' means: pick the folder again.
- * @property {boolean} guest Whether it is connected as a guest.
- * @property {{ folders: number, files: number } | null} indexing A running crawl's progress.
+ * @property {RootStatus} status For a local root, 'needs-sign-in' means the grant was revoked.
+ * @property {boolean} isGuest Whether the root uses a guest session.
+ * @property {{ directoryCount: number, fileCount: number } | null} indexProgress
+ *   Null unless a crawl is running.
  *
  * @typedef {'unknown' | 'ok' | 'unreachable' | 'needs-sign-in'} RootStatus
  */
@@ -24,7 +25,7 @@
 /**
  * @typedef {object} Item
  * @property {string} id
- * @property {string} rootId A kept download outlives the root that this names.
+ * @property {string} rootId For a kept download, this root may no longer exist.
  * @property {string} path
  * @property {string} parentPath
  * @property {string} name
@@ -33,22 +34,22 @@
  * @property {number} size
  * @property {number} modifiedAt
  * @property {number | null} indexedAt
- * @property {string | null} thumbnailUrl Made on demand. Where there is no picture to be had it
- *   answers 204, which fails an image view without noise in the console.
+ * @property {string | null} thumbnailUrl Generated on demand. If generation fails, the response is
+ *   204, which fires an image view's error event without logging to the browser console.
  * @property {boolean} favorite
  * @property {number | null} stars
  * @property {DownloadState | null} [downloadState]
- * @property {AudioTag} [tag] Once `readTag` has read it.
+ * @property {AudioTag} [tag] Present after `readTag` has stored it.
  * @property {number | null} [durationMs] For audio and video, once known.
- * @property {boolean} [gone] The user kept something of it, and its folder no longer lists it.
- * @property {string} [label] A folder tile's merged name, "X / Y / Z", where it has one.
- * @property {number} [childCount] What a folder tile leads to, where that is stored.
+ * @property {boolean} [isMissing] It has user data, but its directory no longer lists it.
+ * @property {string} [label] A directory tile's merged name, "X / Y / Z", if it has one.
+ * @property {number} [childCount] The entry count of a directory tile's target, if stored.
  *
  * @typedef {Item & Progress & { openedAt: number }} HistoryItem
  *
- * @typedef {object} Progress Null where there is nothing to resume.
+ * @typedef {object} Progress Each value is null if there is nothing to resume.
  * @property {number | null} positionMs
- * @property {number | null} page From 1.
+ * @property {number | null} page 1-based.
  * @property {number | null} pageCount
  *
  * @typedef {object} AudioTag
@@ -59,17 +60,17 @@
  * @property {number | null} trackNo
  * @property {number | null} discNo
  * @property {number | null} durationMs
- * @property {string | null} artPath Embedded art, on this device. Screens use `thumbnailUrl`.
+ * @property {string | null} artPath The cached embedded art. The UI uses `thumbnailUrl` instead.
  */
 
 /**
  * @typedef {object} View
  * @property {string} rootId
- * @property {string} path The landing folder.
- * @property {{ name: string, path: string }[][]} crumbs Segments; one of several names is merged.
+ * @property {string} path The landing directory: where flattening stopped.
+ * @property {{ name: string, path: string }[][]} crumbs Breadcrumb segments, root first.
  * @property {{ path: string, heading: string | null, items: Item[] }[]} sections In display order.
  * @property {FolderPref} pref
- * @property {RootStatus} status With 'unreachable' and 'needs-sign-in', the listing is a stored one.
+ * @property {RootStatus} status With 'unreachable' or 'needs-sign-in', the listing is cached.
  * @property {number} listedAt
  *
  * @typedef {object} FolderPref
@@ -79,22 +80,22 @@
  */
 
 /**
- * @typedef {object} Links Loopback URLs, good until the app quits.
- * @property {string} url The file's own bytes, by Range. It ends in the file's extension.
- * @property {string} pictureUrl An image, in a format that this device can show.
- * @property {string} previewUrl A video's frame: add "?at=" and a time in milliseconds.
+ * @typedef {object} MediaUrls Loopback URLs, valid until the library closes.
+ * @property {string} url The file's bytes, with Range support. It ends in the file's extension.
+ * @property {string} imageUrl The image, in a format that this device can display.
+ * @property {string} previewUrl A video frame. Append "?positionMs=" and an integer.
  *
- * @typedef {Links & Progress & { size: number, layout: PdfLayout }} Opened
+ * @typedef {MediaUrls & Progress & { size: number, layout: PdfLayout }} OpenedItem
  * @typedef {{ spread: boolean, coverAlone: boolean, rightToLeft: boolean }} PdfLayout
- * @typedef {{ itemId: string, label: string }} Sidecar A subtitle file beside a video.
- * @typedef {{ startMs: number, endMs: number, text: string }} Cue Plain text.
+ * @typedef {{ itemId: string, label: string }} SidecarSubtitle
+ * @typedef {{ startMs: number, endMs: number, text: string }} Cue `text` has no markup.
  *
- * @typedef {object} PageJob A PDF whose first page the UI is asked to draw.
+ * @typedef {object} PdfThumbnailJob A request for the UI to render page 1 of a PDF.
  * @property {string} itemId
  * @property {string} url
  * @property {number} size
- * @property {number} edge The longer side, in pixels.
- * @property {string} uploadUrl Where to PUT the JPEG.
+ * @property {number} maxDimension The longer side, in pixels.
+ * @property {string} uploadUrl The URL to PUT the JPEG to.
  */
 
 /**
@@ -104,7 +105,7 @@
  * @property {number} bytesDone
  * @property {number} bytesTotal
  * @property {string} localPath
- * @property {string | null} error Why it failed, in words.
+ * @property {string | null} error The failure message for the user.
  * @property {import('./drivers.js').ErrorCode | null} errorCode
  * @property {Item} item
  *
@@ -114,19 +115,19 @@
 /**
  * @typedef {object} Settings
  * @property {boolean} centerButtons
- * @property {number} flattenMaxChildren 0 to 5, where 0 is off.
+ * @property {number} flattenMaxChildren 0 to 5; 0 disables flattening.
  * @property {number} thumbCacheMaxMB
  * @property {boolean} showHidden
  */
 
 /**
- * What `subscribe` tells. A bare type means: ask for that list again.
+ * The events of `subscribe`. An event with only a type invalidates the list of that name.
  *
  * @typedef {{ type: 'roots' | 'favorites' | 'history' | 'downloads' | 'settings' }
  *   | { type: 'listings', rootId: string, paths: string[] }
  *   | { type: 'item', itemId: string, patch: Partial<Item> }
  *   | { type: 'read-failed', itemId: string, code: string, message: string }
- *   | { type: 'page-wanted' }} LibraryEvent
+ *   | { type: 'pdf-thumbnail-requested' }} LibraryEvent
  */
 
 export {}

@@ -34,16 +34,16 @@ async function readPart(file, offset, length) {
  * @returns {import('@pleat/core/drivers').Files}
  */
 export function createFiles(dataDir) {
-  const locate = (name) => path.resolve(dataDir, name)
+  const resolvePath = (name) => path.resolve(dataDir, name)
 
   return {
-    locate,
-    write: (name, bytes) => save(locate(name), bytes, 'w').catch(rethrow),
-    append: (name, bytes) => save(locate(name), bytes, 'a').catch(rethrow),
-    readRange: (name, offset, length) => readPart(locate(name), offset, length).catch(rethrow),
-    remove: (name) => fs.rm(locate(name), { force: true }).catch(rethrow),
-    size: (name) =>
-      fs.stat(locate(name)).then(
+    resolvePath,
+    writeFile: (name, bytes) => save(resolvePath(name), bytes, 'w').catch(rethrow),
+    appendFile: (name, bytes) => save(resolvePath(name), bytes, 'a').catch(rethrow),
+    readRange: (name, offset, length) => readPart(resolvePath(name), offset, length).catch(rethrow),
+    removeFile: (name) => fs.rm(resolvePath(name), { force: true }).catch(rethrow),
+    getFileSize: (name) =>
+      fs.stat(resolvePath(name)).then(
         ({ size }) => size,
         (error) => (error.code === 'ENOENT' ? null : rethrow(error)),
       ),
