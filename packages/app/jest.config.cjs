@@ -1,0 +1,40 @@
+// Every test runs twice, as iOS and as Android. A *.test.ios.js or *.test.android.js runs once.
+
+// Published as ES modules or as untranspiled React Native source.
+const UNTRANSPILED_PACKAGES = [
+  '@borewit/',
+  '@expo',
+  '@react-native',
+  '@react-navigation/',
+  '@shopify/flash-list',
+  '@tokenizer/',
+  'expo',
+  'file-type',
+  'image-dimensions',
+  'music-metadata',
+  'nativewind',
+  'pretty-bytes',
+  'react-native',
+  'standard-navigation',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  'win-guid',
+]
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    // Babel loads these itself, so transforming them would be circular.
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+})
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+}
