@@ -1,0 +1,24 @@
+// The current toast: a short message about an action that has no screen to report on.
+import { create } from 'zustand'
+
+export const useToastStore = create(() => ({ toast: null, hostIds: [] }))
+
+export function showToast(message) {
+  useToastStore.setState({ toast: { message, isError: false } })
+}
+
+/** @param {Error} error A library error, whose message is written for the user. */
+export function showErrorToast(error) {
+  useToastStore.setState({ toast: { message: error.message, isError: true } })
+}
+
+export function hideToast() {
+  useToastStore.setState({ toast: null })
+}
+
+/** A modal covers the app's toast host, so each one mounts its own and the newest one renders. */
+export function registerToastHost(hostId) {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }))
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }))
+}
