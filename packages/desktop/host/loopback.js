@@ -1,12 +1,12 @@
-// An HTTP server that only this computer can reach.
+// An HTTP server on the loopback interface.
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { MAX_HEADER_BYTES } from '@pleat/core/limits'
 
 /**
- * @param {number} [port] A free one by default.
+ * @param {number} [port] Defaults to a free port.
  * @returns {Promise<{ server: import('node:http').Server, port: number, close: () => Promise<void> }>}
- *   `close` cuts every connection, upgraded ones included.
+ *   `close` destroys every connection, upgraded ones included.
  */
 export async function listenOnLoopback(port = 0) {
   const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES })

@@ -3,7 +3,7 @@ import path from 'node:path'
 import which from 'which'
 
 // An ordinary user's PATH lacks sbin, and a program started from the Dock lacks Homebrew.
-const FOLDERS_BEYOND_PATH = [
+const EXTRA_SEARCH_DIRECTORIES = [
   '/usr/local/sbin',
   '/usr/sbin',
   '/sbin',
@@ -20,22 +20,22 @@ const BROWSER_COMMANDS = [
   'google-chrome-stable',
   'microsoft-edge',
 ]
-const BROWSER_PLACES = {
+const BROWSER_PATHS = {
   darwin: ['Chromium', 'Google Chrome', 'Microsoft Edge'].flatMap((name) =>
-    ['', HOME].map((top) => `${top}/Applications/${name}.app/Contents/MacOS/${name}`),
+    ['', HOME].map((prefix) => `${prefix}/Applications/${name}.app/Contents/MacOS/${name}`),
   ),
   win32: [
     'Chromium\\Application\\chrome.exe',
     'Google\\Chrome\\Application\\chrome.exe',
     'Microsoft\\Edge\\Application\\msedge.exe',
   ].flatMap((file) =>
-    [LOCALAPPDATA, PROGRAMFILES, PROGRAMFILES_X86].map((top) => `${top}\\${file}`),
+    [LOCALAPPDATA, PROGRAMFILES, PROGRAMFILES_X86].map((prefix) => `${prefix}\\${file}`),
   ),
 }
 
-function browserCandidates() {
+function getBrowserCandidates() {
   if (process.env.PLEAT_CHROMIUM) return [process.env.PLEAT_CHROMIUM]
-  return [...BROWSER_COMMANDS, ...(BROWSER_PLACES[process.platform] ?? [])]
+  return [...BROWSER_COMMANDS, ...(BROWSER_PATHS[process.platform] ?? [])]
 }
 
 /**
@@ -44,10 +44,17 @@ function browserCandidates() {
  * @returns {string | null} The program's path.
  */
 export function findProgram(name) {
-  const folders = [process.env.PATH, ...FOLDERS_BEYOND_PATH].filter(Boolean).join(path.delimiter)
-  for (const candidate of name === 'chromium' ? browserCandidates() : [name]) {
-    const found = which.sync(candidate, { path: folders, nothrow: true })
-    if (found) return found
+  const searchPath = [process.env.PATH, ...EXTRA_SEARCH_DIRECTORIES]
+    .filter(Boolean)
+    .join(path.delimiter)
+  for (const candidate of name === 'chromium' ? getBrowserCandidates() : [name]) {
+    const programPath = which.sync(candidate, { path: searchPath, nothrow: true })
+    if (programPath) return programPath
   }
   return null
+}
+
+export function reportMissingFfmpeg() {
+  if (findProgram('ffmpeg') && findProgram('ffprobe')) return
+  console.log('FFmpeg is not installed, so videos have no thumbnails and some formats do not play.')
 }

@@ -2,16 +2,16 @@
 import { existsSync, writeFileSync } from 'node:fs'
 import { DatabaseSync } from '@photostructure/sqlite'
 import { LRUCache } from 'lru-cache'
-import { diskFull } from './files.js'
+import { createDiskFullError } from './files.js'
 
-const CACHED_STATEMENTS = 256
+const MAX_CACHED_STATEMENTS = 256
 
-function translating(work) {
+function translateErrors(operation) {
   try {
-    return work()
+    return operation()
   } catch (error) {
-    // A failed statement carries SQLite's text, but not its result code.
-    throw error.message.includes('database or disk is full') ? diskFull(error) : error
+    // The error of a failed statement has SQLite's message, but not its result code.
+    throw error.message.includes('database or disk is full') ? createDiskFullError(error) : error
   }
 }
 
@@ -20,14 +20,17 @@ function translating(work) {
  * @returns {import('@pleat/core/drivers').Database}
  */
 export function openDatabase(file) {
-  // SQLite would create the file readable by everyone. Its journals take the file's mode.
+  // SQLite would create a world-readable file. Its journals inherit the mode set here.
   if (!existsSync(file)) writeFileSync(file, '', { mode: 0o600 })
   const db = new DatabaseSync(file)
-  const statements = new LRUCache({ max: CACHED_STATEMENTS, memoMethod: (sql) => db.prepare(sql) })
+  const statements = new LRUCache({
+    max: MAX_CACHED_STATEMENTS,
+    memoMethod: (sql) => db.prepare(sql),
+  })
 
   return {
-    query: async (sql, params = []) => translating(() => statements.memo(sql).all(...params)),
-    exec: async (script) => translating(() => db.exec(script)),
+    query: async (sql, params = []) => translateErrors(() => statements.memo(sql).all(...params)),
+    exec: async (script) => translateErrors(() => db.exec(script)),
     async close() {
       statements.clear()
       if (db.isOpen) db.close()

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises'
 import { MAX_BODY_BYTES } from '@pleat/core/limits'
 import { listenOnLoopback } from '../loopback.js'
 
-/** @returns {Promise<Uint8Array | null>} Null for a body past the limit. */
+/** @returns {Promise<Uint8Array | null>} Null if the body exceeds MAX_BODY_BYTES. */
 async function readBody(req) {
   if (Number(req.headers['content-length']) > MAX_BODY_BYTES) return null
   const chunks = []
@@ -16,10 +16,10 @@ async function readBody(req) {
   return Buffer.concat(chunks)
 }
 
-async function answer(handle, req, res) {
-  const leaving = new AbortController()
+async function serveRequest(handleRequest, req, res) {
+  const abortController = new AbortController()
   res.on('close', () => {
-    if (!res.writableFinished) leaving.abort()
+    if (!res.writableFinished) abortController.abort()
   })
 
   const body = await readBody(req)
@@ -29,16 +29,24 @@ async function answer(handle, req, res) {
   }
 
   const { method, url, headers } = req
-  const response = await handle({ method, url, headers, body, signal: leaving.signal })
+  const response = await handleRequest({
+    method,
+    url,
+    headers,
+    body,
+    signal: abortController.signal,
+  })
   res.writeHead(response.status, response.headers)
   if (response.body?.[Symbol.asyncIterator]) await pipeline(response.body, res)
   else res.end(response.body)
 }
 
 /** @type {import('@pleat/core/drivers').Listen} */
-export async function listen(handle) {
+export async function listen(handleRequest) {
   const { server, port, close } = await listenOnLoopback()
-  // Cutting the connection is the only way to tell a client that a body is incomplete.
-  server.on('request', (req, res) => answer(handle, req, res).catch(() => res.destroy()))
+  // Destroying the connection is the only way to signal that a body is incomplete.
+  server.on('request', (req, res) =>
+    serveRequest(handleRequest, req, res).catch(() => res.destroy()),
+  )
   return { port, close }
 }

@@ -1,14 +1,14 @@
-// Passwords, in the system's keyring. Where there is none, or it stays locked, they last until
-// the app quits, and the root asks again at the next launch. They never reach a file.
+// Passwords, in the OS keyring. If it is unavailable or locked, they are kept in memory only, and
+// the root needs authentication again at the next launch. They are never written to a file.
 import { AsyncEntry } from '@napi-rs/keyring'
 
 // Linux would otherwise fall back to the kernel's keyring, which a reboot empties.
-const OPTIONS = { linux: { store: 'secret-service' } }
+const KEYRING_OPTIONS = { linux: { store: 'secret-service' } }
 
-/** Null where the keyring is missing or locked. */
-async function inKeyring(key, use) {
+/** Resolves to null if the keyring is unavailable or locked. */
+async function accessKeyring(key, operation) {
   try {
-    return await use(new AsyncEntry('Pleat', key, OPTIONS))
+    return await operation(new AsyncEntry('Pleat', key, KEYRING_OPTIONS))
   } catch {
     return null
   }
@@ -30,15 +30,15 @@ export function createSecrets() {
 
   return {
     async get(key) {
-      return (await memory.get(key)) ?? inKeyring(key, (entry) => entry.getPassword())
+      return (await memory.get(key)) ?? accessKeyring(key, (entry) => entry.getPassword())
     },
     async set(key, value) {
       await memory.set(key, value)
-      await inKeyring(key, (entry) => entry.setPassword(value))
+      await accessKeyring(key, (entry) => entry.setPassword(value))
     },
     async delete(key) {
       await memory.delete(key)
-      await inKeyring(key, (entry) => entry.deleteCredential())
+      await accessKeyring(key, (entry) => entry.deleteCredential())
     },
   }
 }

@@ -1,0 +1,57 @@
+// Serves the web export, and exchanges a single-use launch code for the session.
+import serveStatic from 'serve-static'
+import { listenOnLoopback } from './loopback.js'
+import {
+  createToken,
+  hasAllowedOrigin,
+  hasLoopbackHost,
+  isMatchingToken,
+} from './request-guards.js'
+import { startServices } from './services.js'
+import { sendSession } from './session-response.js'
+
+/**
+ * @param {{ library: object, webDirectory: string }} options
+ * @returns {Promise<{ launchUrl: string, close: () => Promise<void> }>} `launchUrl` is visible to
+ *   other users in the browser's command line, so it contains a launch code instead of a token.
+ */
+export async function startWindowServer({ library, webDirectory }) {
+  const { server, port, close: closeServer } = await listenOnLoopback()
+  const origin = `http://127.0.0.1:${port}`
+  const allowedOrigins = [origin]
+  const services = await startServices({ library, allowedOrigins })
+  const serveFile = serveStatic(webDirectory)
+  const launchCode = createToken()
+  let isLaunchCodeUsed = false
+
+  function handleSessionRequest(request, response) {
+    const isAuthorized =
+      !isLaunchCodeUsed &&
+      hasAllowedOrigin(request, allowedOrigins) &&
+      isMatchingToken(request.headers['x-launch-code'], launchCode)
+    if (!isAuthorized) {
+      response.writeHead(403).end()
+      return
+    }
+    isLaunchCodeUsed = true
+    sendSession(response, services.session)
+  }
+
+  server.on('request', (request, response) => {
+    if (!hasLoopbackHost(request, port)) {
+      response.writeHead(403).end()
+    } else if (request.method === 'POST' && request.url === '/session') {
+      handleSessionRequest(request, response)
+    } else {
+      serveFile(request, response, (error) => response.writeHead(error ? 500 : 404).end())
+    }
+  })
+
+  return {
+    launchUrl: `${origin}/#${launchCode}`,
+    async close() {
+      await closeServer()
+      await services.close()
+    },
+  }
+}

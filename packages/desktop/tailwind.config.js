@@ -1,0 +1,1 @@
+export { default } from '@pleat/app/tailwind.config.js'

@@ -1,0 +1,20 @@
+// The browser tests run the desktop window in the installed Chromium.
+import { defineConfig } from '@playwright/test'
+import { findProgram } from './packages/desktop/host/programs.js'
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/global-setup.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findProgram('chromium') ?? undefined },
+  },
+})
