@@ -1,0 +1,52 @@
+// The state that the player UI renders. The position is in clock.js, because it changes often.
+import { createStore } from 'zustand/vanilla'
+
+/**
+ * @typedef {object} PlaybackState
+ * @property {import('@pleat/core/records').Item | null} item Null while the player is closed.
+ * @property {import('./queue.js').Queue | null} queue
+ * @property {string} sourceLabel The name of the list that the queue was created from.
+ * @property {'loading' | 'playing' | 'paused' | 'ended'} status
+ * @property {{ code: string, message: string } | null} error While set, `status` is 'paused'.
+ * @property {Record<'audio' | 'video', import('./queue.js').RepeatMode>} repeatModes
+ * @property {boolean} isExpanded Whether the full player is shown instead of the mini player.
+ * @property {boolean} isCovering Whether the full player is at rest, hiding the navigator.
+ * @property {string | null} previewUrl This and the following properties are for video.
+ * @property {import('./track-options.js').TrackOption[]} audioOptions
+ * @property {string | null} audioOptionId
+ * @property {import('./track-options.js').TrackOption[]} subtitleOptions
+ * @property {string | null} subtitleOptionId
+ * @property {import('@pleat/core/records').Cue[]} sidecarCues
+ * @property {string} embeddedCueText
+ */
+
+/** The properties that are reset for each item. */
+export const INITIAL_ITEM_STATE = {
+  status: 'loading',
+  error: null,
+  previewUrl: null,
+  audioOptions: [],
+  audioOptionId: null,
+  subtitleOptions: [],
+  subtitleOptionId: null,
+  sidecarCues: [],
+  embeddedCueText: '',
+}
+
+export const CLOSED_STATE = {
+  ...INITIAL_ITEM_STATE,
+  item: null,
+  queue: null,
+  sourceLabel: '',
+  status: 'paused',
+  isExpanded: false,
+  isCovering: false,
+}
+
+/** @returns {import('zustand').StoreApi<PlaybackState>} */
+export const createPlaybackStore = () =>
+  createStore(() => ({ ...CLOSED_STATE, repeatModes: { audio: 'off', video: 'off' } }))
+
+export const getRepeatMode = ({ item, repeatModes }) => (item ? repeatModes[item.kind] : 'off')
+
+export const isPlayRequested = ({ status }) => status === 'playing' || status === 'loading'
