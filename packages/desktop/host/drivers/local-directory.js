@@ -1,0 +1,139 @@
+// A read-only ShareClient for a local directory. It exposes only regular files and directories
+// whose real path is inside that directory.
+import fs from 'node:fs/promises'
+import { basename, isAbsolute, join, relative, sep } from 'node:path'
+import { PleatError } from '@pleat/core/drivers'
+import { MAX_DIRECTORY_ENTRIES, createLimitError } from '@pleat/core/limits'
+
+const IO_LIMITS = { maxReadBytes: 1024 * 1024, maxConcurrentReads: 4, maxConcurrentListings: 4 }
+// Reads share the thread pool with stat calls, so a listing queues only this many at a time.
+const STAT_BATCH_SIZE = 128
+// Inode numbers can exceed 2^53.
+const STAT_OPTIONS = { bigint: true }
+
+const NOT_FOUND_CODES = ['ENOENT', 'ENOTDIR', 'ELOOP', 'ENAMETOOLONG', 'ERR_INVALID_ARG_VALUE']
+// Windows reports EBUSY for locked system files such as pagefile.sys.
+const DENIED_CODES = ['EACCES', 'EPERM', 'EBUSY']
+
+const createNotFoundError = (cause) =>
+  new PleatError('not-found', 'This file or folder is not on this computer.', { cause })
+
+function translateError(cause) {
+  if (cause instanceof PleatError) return cause
+  if (NOT_FOUND_CODES.includes(cause.code)) return createNotFoundError(cause)
+  if (DENIED_CODES.includes(cause.code)) {
+    return new PleatError('denied', 'Pleat is not allowed to open this file or folder.', { cause })
+  }
+  return new PleatError('failed', `Pleat could not read from the disk (${cause.code}).`, { cause })
+}
+
+async function readEntry(name, realPath) {
+  const stats = await fs.lstat(realPath, STAT_OPTIONS)
+  const entry = {
+    name,
+    isDir: stats.isDirectory(),
+    modifiedAt: Number(stats.mtimeMs),
+    hidden: false,
+  }
+  if (stats.isFile()) return { ...entry, size: Number(stats.size) }
+  // Opening a FIFO or a device can block forever.
+  if (!entry.isDir) throw createNotFoundError()
+  // Some network and FUSE file systems report inode 0 for everything.
+  return { ...entry, size: 0, inode: stats.ino === 0n ? undefined : `${stats.dev}:${stats.ino}` }
+}
+
+async function readFileRange(realPath, offset, length) {
+  const buffer = Buffer.alloc(length)
+  const handle = await fs.open(realPath)
+  try {
+    let totalBytes = 0
+    while (totalBytes < length) {
+      const position = offset + totalBytes
+      const { bytesRead } = await handle.read(buffer, totalBytes, length - totalBytes, position)
+      if (bytesRead === 0) break
+      totalBytes += bytesRead
+    }
+    return buffer.subarray(0, totalBytes)
+  } finally {
+    await handle.close()
+  }
+}
+
+/**
+ * @param {string} directory
+ * @returns {Promise<import('@pleat/core/drivers').ShareClient>}
+ */
+export async function openLocalDirectory(directory) {
+  let isClosed = false
+  const rootPath = await runOperation(async () => {
+    const realPath = await fs.realpath(directory)
+    if (!(await fs.stat(realPath)).isDirectory()) throw createNotFoundError()
+    return realPath
+  })
+
+  async function runOperation(operation) {
+    try {
+      const result = await operation()
+      if (isClosed) throw new PleatError('unreachable', 'This folder is no longer open.')
+      return result
+    } catch (error) {
+      throw translateError(error)
+    }
+  }
+
+  async function resolvePath(path) {
+    const realPath = await fs.realpath(join(rootPath, path))
+    const relativePath = relative(rootPath, realPath)
+    const isOutsideRoot = relativePath.split(sep)[0] === '..' || isAbsolute(relativePath)
+    if (isOutsideRoot) throw createNotFoundError()
+    return realPath
+  }
+
+  const statPath = async (path) => readEntry(basename(path), await resolvePath(path))
+
+  /** Returns null for an entry that is not exposed, is inaccessible or was just deleted. */
+  async function readChildEntry(parentPath, parentRealPath, dirent) {
+    try {
+      return dirent.isSymbolicLink()
+        ? await statPath(`${parentPath}/${dirent.name}`)
+        : await readEntry(dirent.name, join(parentRealPath, dirent.name))
+    } catch (error) {
+      if (translateError(error).code === 'failed') throw error
+      return null
+    }
+  }
+
+  async function listDirectory(path) {
+    const realPath = await resolvePath(path)
+    const dirents = await fs.readdir(realPath, { withFileTypes: true })
+    if (dirents.length > MAX_DIRECTORY_ENTRIES) throw createLimitError('entries')
+    // Without search permission every stat fails, and the directory would appear empty.
+    await fs.access(realPath, fs.constants.X_OK)
+
+    const entries = []
+    for (let index = 0; index < dirents.length; index += STAT_BATCH_SIZE) {
+      const batch = dirents.slice(index, index + STAT_BATCH_SIZE)
+      const pendingEntries = batch.map((dirent) => readChildEntry(path, realPath, dirent))
+      entries.push(...(await Promise.all(pendingEntries)))
+    }
+    return entries.filter(Boolean)
+  }
+
+  async function readRange(path, offset, length) {
+    const realPath = await resolvePath(path)
+    const { isDir, size } = await readEntry(basename(path), realPath)
+    if (isDir) throw createNotFoundError()
+    return readFileRange(realPath, offset, Math.max(Math.min(length, size - offset), 0))
+  }
+
+  return {
+    isGuest: false,
+    ioLimits: IO_LIMITS,
+    list: (path) => runOperation(() => listDirectory(path)),
+    stat: (path) => runOperation(() => statPath(path)),
+    readRange: (path, offset, length) => runOperation(() => readRange(path, offset, length)),
+    async close() {
+      isClosed = true
+    },
+  }
+}
