@@ -10,6 +10,7 @@ import { useStartup } from './hooks/use-startup.js'
 import { ItemMenuProvider } from './item-menu/ItemMenuProvider.jsx'
 import { RootNavigator } from './navigation/RootNavigator.jsx'
 import { PlatformProvider } from './PlatformProvider.jsx'
+import { PdfThumbnailRenderer } from './viewers/pdf/PdfThumbnailRenderer.jsx'
 
 /**
  * @param {object} props
@@ -41,6 +42,7 @@ export function App({ library: libraryPromise, players, device }) {
             >
               <ItemMenuProvider>
                 <RootNavigator />
+                <PdfThumbnailRenderer />
                 <ToastHost />
               </ItemMenuProvider>
             </PlatformProvider>

@@ -5,7 +5,7 @@
  * @typedef {object} Players
  * @property {import('react').ComponentType<VideoProps>} Video
  * @property {AudioEngine} audio
- * @property {import('react').ComponentType<object>} Pdf
+ * @property {import('react').ComponentType<PdfProps>} Pdf
  */
 
 /**
@@ -74,6 +74,38 @@
  */
 
 /**
+ * The PDF view fills its parent. On a phone it runs in a web view, so props, events and the
+ * arguments of its controls are JSON, and are delivered asynchronously.
+ *
+ * @typedef {PdfDocumentProps | PdfThumbnailProps} PdfProps
+ *
+ * @typedef {object} PdfDocumentProps Displays a document and handles its gestures.
+ * @property {import('react').Ref<PdfControls>} ref Usable after the first event.
+ * @property {string} url Must support Range requests.
+ * @property {number} size In bytes.
+ * @property {number} page 1-based. The view shows the spread that contains this page.
+ * @property {import('@pleat/core/records').PdfLayout} layout
+ * @property {number} margin The minimum space around an unzoomed spread.
+ * @property {(event: PdfEvent) => void} onEvent
+ *
+ * @typedef {object} PdfThumbnailProps Runs a thumbnail job and displays nothing.
+ * @property {import('@pleat/core/records').PdfThumbnailJob & { jobId: number }} thumbnailJob
+ * @property {(event: PdfEvent) => void} onEvent
+ *
+ * @typedef {import('./viewers/pager/ZoomPager.jsx').ZoomControls
+ *   & { submitPassword: (password: string) => void }} PdfControls
+ *
+ * @typedef {{ type: 'loaded', pageCount: number }
+ *   | { type: 'password', isIncorrect: boolean }
+ *   | { type: 'page', page: number }
+ *   | { type: 'zoom', scale: number }
+ *   | { type: 'tap' }
+ *   | { type: 'thumbnail', jobId: number, errorCode: string | null }
+ *   | { type: 'error', code: string, message: string }} PdfEvent
+ *   'page' requests a new `page` prop. After 'error', only a new instance can retry.
+ */
+
+/**
  * @typedef {object} Device
  * @property {string} version
  * @property {() => Promise<{ localUri: string, name: string }>} [pickDirectory]
@@ -86,6 +118,18 @@
  * @property {(listener: (key: string) => boolean) => () => void} addKeyListener
  *   Reports KeyboardEvent.key for presses that no focused control consumes. Listeners run newest
  *   first; returning true stops propagation. Android's back button is reported as 'Escape'.
+ * @property {AddWheelListener} [addWheelListener] On devices with a mouse wheel or trackpad.
+ *
+ * @typedef {(view: object, listener: (event: WheelInput) => void) => () => void} AddWheelListener
+ *   `view` is the ref of a View.
+ *
+ * @typedef {object} WheelInput
+ * @property {number} x The pointer's position in the view.
+ * @property {number} y
+ * @property {number} deltaX
+ * @property {number} deltaY
+ * @property {boolean} isPinch Whether it is a trackpad pinch, or the wheel with Ctrl held.
+ * @property {number} timeMs
  *
  * @typedef {object} DirectoryChoices
  * @property {string} path The requested path, normalized and absolute.

@@ -15,7 +15,7 @@ const SOURCE_HASH_PATH = path.join(WEB_DIRECTORY, '.source-hash')
 
 const SOURCE_PATTERNS = ['package-lock.json', 'patches/**', 'packages/{app,core,desktop}/**']
 const IGNORED_PATTERNS = [
-  'packages/*/{dist,node_modules,test}/**',
+  'packages/*/{dist,node_modules,public,test}/**',
   'packages/app/{android,ios,modules,native,plugins}/**',
   'packages/desktop/host/**',
 ]

@@ -1,4 +1,5 @@
 // The desktop's implementation of the Device interface.
+import { addWheelListener } from '@pleat/app/pdf/wheel-listener.js'
 import Constants from 'expo-constants'
 import { createKeyboard } from './keyboard.js'
 import { createWakeLock } from './wake-lock.js'
@@ -19,5 +20,6 @@ export function createDevice({ listDirectories }) {
     setFullScreen,
     setKeepAwake: createWakeLock().setKeepAwake,
     addKeyListener: createKeyboard().addKeyListener,
+    addWheelListener,
   }
 }

@@ -1,4 +1,5 @@
 // Builds the desktop's library, players and device from a session, and renders the app with them.
+import Pdf from '@pleat/app/pdf/PdfView.jsx'
 import { App } from '@pleat/app/src/App.jsx'
 import { registerRootComponent } from 'expo'
 import { createDevice } from './device.js'
@@ -10,7 +11,7 @@ export async function startApp(sessionPromise) {
   // Without a session, `library` rejects too, and App displays that error.
   const session = await sessionPromise.catch(() => null)
   const library = sessionPromise.then(({ rpcUrl }) => connectRpc(rpcUrl))
-  const players = { transcoderUrl: session?.transcoderUrl }
+  const players = { transcoderUrl: session?.transcoderUrl, Pdf }
   const device = createDevice({
     listDirectories: async (path) => (await library).listDirectories(path),
   })

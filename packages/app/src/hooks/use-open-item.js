@@ -1,6 +1,6 @@
 // Opens an item in the screen or player for its kind.
 import { Keyboard } from 'react-native'
-import { pushFolderScreen } from '../navigation/actions.js'
+import { pushFolderScreen, showImageViewer, showPdfReader } from '../navigation/actions.js'
 import { useItemMenu } from './use-item-menu.js'
 import { useStableCallback } from './use-stable-callback.js'
 
@@ -17,9 +17,13 @@ import { useStableCallback } from './use-stable-callback.js'
 export function useOpenItem() {
   const showItemMenu = useItemMenu()
 
-  return useStableCallback((item) => {
+  return useStableCallback((item, { items }) => {
     Keyboard.dismiss()
     if (item.isDir) return pushFolderScreen({ rootId: item.rootId, path: item.path })
+    if (item.kind === 'pdf') return showPdfReader({ item })
+    const queue = items.filter(({ kind }) => kind === item.kind)
+    const index = queue.findIndex(({ id }) => id === item.id)
+    if (item.kind === 'image') return showImageViewer({ items: queue, index })
     return showItemMenu(item, { page: 'info' })
   })
 }

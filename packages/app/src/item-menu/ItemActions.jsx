@@ -9,23 +9,16 @@ import { formatBytes } from '../format.js'
 import { useLibrary } from '../hooks/platform.js'
 import { useRoot } from '../hooks/queries.js'
 import { pushFolderScreen, showTab } from '../navigation/actions.js'
-import { showErrorToast, showToast } from '../toast.js'
-
-const DOWNLOAD_STATE_LABELS = {
-  queued: 'Waiting',
-  running: 'Downloading',
-  paused: 'Paused',
-  failed: 'Failed',
-  done: 'On this device',
-}
+import { showErrorToast } from '../toast.js'
+import { DOWNLOAD_STATE_LABELS, startDownload } from './download-actions.js'
 
 export function ItemActions({ item, onShowInfo, onNavigate, onClose }) {
   const library = useLibrary()
   const root = useRoot(item.rootId)
 
-  const startDownload = () => {
+  const handleDownload = () => {
     onClose()
-    library.startDownload(item.id).then(() => showToast('Added to Downloads'), showErrorToast)
+    startDownload(library, item)
   }
   const closeAndNavigate = (navigate) => {
     onClose()
@@ -70,7 +63,7 @@ export function ItemActions({ item, onShowInfo, onNavigate, onClose }) {
           icon="download"
           label="Download"
           detail={formatBytes(item.size)}
-          onPress={startDownload}
+          onPress={handleDownload}
         />
       )}
       {root && (

@@ -3,6 +3,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useKeyHandler } from '../hooks/use-key-handler.js'
 import { colors } from '../theme.js'
+import { ImageViewerScreen } from '../viewers/image/ImageViewerScreen.jsx'
+import { PdfReaderScreen } from '../viewers/pdf/PdfReaderScreen.jsx'
 import { goBack, navigationRef } from './actions.js'
 import { STACK_PROPS } from './stack-props.jsx'
 import { TabNavigator } from './TabNavigator.jsx'
@@ -13,6 +15,9 @@ const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.page, card: colors.bar },
 }
+
+// In a viewer, a horizontal swipe changes the page instead of going back.
+const VIEWER_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false }
 
 const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} – Pleat` : 'Pleat'),
@@ -31,6 +36,14 @@ export function RootNavigator({ onBrowseScreenChange }) {
     >
       <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenOptions={VIEWER_OPTIONS}>
+          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+          <Stack.Screen
+            name="PdfReader"
+            component={PdfReaderScreen}
+            options={({ route }) => ({ title: route.params.item.name })}
+          />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -29,6 +29,10 @@ export function pushSearchScreen() {
   }
 }
 
+export const showImageViewer = (params) => navigationRef.navigate('ImageViewer', params)
+
+export const showPdfReader = (params) => navigationRef.navigate('PdfReader', params)
+
 /** Switches to the tab whose first screen is `screenName`, and shows that screen. */
 export function showTab(screenName) {
   const params = { screen: getTabRouteName(screenName), params: { screen: screenName, pop: true } }

@@ -1,0 +1,92 @@
+// One image in the pager: its thumbnail at once, then the original, or an error.
+import { Image } from 'expo-image'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native'
+import { useLibrary } from '../../hooks/platform.js'
+import { colors } from '../../theme.js'
+import { fitSize } from '../pager/zoom-geometry.js'
+import { resolveViewerError } from '../viewer-errors.js'
+import { ViewerError } from '../ViewerError.jsx'
+import { useImageSource } from './use-image-source.js'
+
+const DECODE_ERROR = { code: 'bad-file', message: 'This file is damaged, or isn’t a picture.' }
+const MAX_DETAIL_PIXELS = 20_000_000
+
+// The default cache policy would write originals from a share to disk.
+const IMAGE_PROPS = {
+  cachePolicy: 'memory',
+  contentFit: 'contain',
+  loading: 'eager',
+  draggable: false,
+  accessibilityLabel: '',
+  style: StyleSheet.absoluteFill,
+}
+
+export function ImagePage(props) {
+  const [attempt, setAttempt] = useState(0)
+  return <ImageContent key={attempt} {...props} onRetry={() => setAttempt(attempt + 1)} />
+}
+
+function ImageContent({ item, viewport, isZoomed, onStateChange, onRetry, ...loadOptions }) {
+  const library = useLibrary()
+  const { imageUrl, openError } = useImageSource({ itemId: item.id, ...loadOptions })
+  const [aspectRatio, setAspectRatio] = useState(null)
+  const [isDisplayed, setIsDisplayed] = useState(false)
+  const [loadError, setLoadError] = useState(null)
+  // A preloaded image remains viewable after its share has become unreachable.
+  const error = aspectRatio ? null : (openError ?? loadError)
+  const hasError = error !== null
+
+  const reportState = useEffectEvent(onStateChange)
+  useEffect(() => reportState({ aspectRatio, hasError }), [aspectRatio, hasError])
+
+  return (
+    <View className="absolute inset-0 items-center justify-center">
+      {!isDisplayed && !error && (
+        <ActivityIndicator size="large" color={colors.violet} aria-label="Loading" />
+      )}
+      {!isDisplayed && <OptionalImage source={item.thumbnailUrl} />}
+      {imageUrl && !error && (
+        <Image
+          {...IMAGE_PROPS}
+          accessible
+          accessibilityLabel={item.name}
+          source={imageUrl}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onDisplay={() => setIsDisplayed(true)}
+          onError={() => resolveViewerError(library, item.id, DECODE_ERROR).then(setLoadError)}
+        />
+      )}
+      {isZoomed && aspectRatio && (
+        <DetailImage url={imageUrl} fittedSize={fitSize(aspectRatio, viewport)} />
+      )}
+      {error && (
+        <View className="absolute inset-0 bg-black/80 web:*:touch-none">
+          <ViewerError item={item} error={error} onRetry={onRetry} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** An image whose failure is not an error for the user, because another layer replaces it. */
+function OptionalImage(props) {
+  const [hasFailed, setHasFailed] = useState(false)
+  if (hasFailed || !props.source) return null
+  return <Image {...IMAGE_PROPS} {...props} onError={() => setHasFailed(true)} />
+}
+
+/**
+ * On a phone, expo-image downsamples to the size of its view, which blurs when zoomed. This layer
+ * is laid out larger and scaled down, so it is decoded with more pixels, within a fixed limit.
+ */
+function DetailImage({ url, fittedSize: { width, height } }) {
+  const ratio = Math.sqrt(MAX_DETAIL_PIXELS / (width * height)) / PixelRatio.get()
+  const style = {
+    position: 'absolute',
+    width: width * ratio,
+    height: height * ratio,
+    transform: [{ scale: 1 / ratio }],
+  }
+  return <OptionalImage source={url} style={style} />
+}
