@@ -79,11 +79,13 @@ export function createFfmpegRunner(
       error ??= reason
       // FFmpeg ignores SIGTERM while it is blocked on a pipe or a socket.
       child.kill('SIGKILL')
-      // 'close' fires only after the outputs have been drained.
-      stdout.resume()
-      secondaryOutput.resume()
     }
-    const cancelRun = () => killProcess(createCancelledError())
+
+    function cancelRun() {
+      killProcess(createCancelledError())
+      // Unread output would delay the 'close' event indefinitely.
+      stdout.destroy()
+    }
 
     async function waitForExit() {
       const exitCode = await new Promise((resolve) => child.once('close', resolve))
