@@ -30,7 +30,9 @@ export function createAudioBackend({ engine, library, store, onEvent, onError })
   async function createWindowSources(state) {
     const items = getQueueWindow(state.queue, WINDOW_RADIUS, getRepeatMode(state))
     const urls = await library.getMediaUrls(items.map((item) => item.id))
-    return items.map((item, index) => findSource(item.id) ?? createMediaSource(item, urls[index].url))
+    return items.map(
+      (item, index) => findSource(item.id) ?? createMediaSource(item, urls[index].url),
+    )
   }
 
   async function loadTag(item) {

@@ -1,10 +1,11 @@
 // The state that the player UI renders. The position is in clock.js, because it changes often.
 import { createStore } from 'zustand/vanilla'
+import { createQueue, getAdjacentIndex } from './queue.js'
 
 /**
  * @typedef {object} PlaybackState
  * @property {import('@pleat/core/records').Item | null} item Null while the player is closed.
- * @property {import('./queue.js').Queue | null} queue
+ * @property {import('./queue.js').Queue} queue
  * @property {string} sourceLabel The name of the list that the queue was created from.
  * @property {'loading' | 'playing' | 'paused' | 'ended'} status
  * @property {{ code: string, message: string } | null} error While set, `status` is 'paused'.
@@ -36,7 +37,7 @@ export const INITIAL_ITEM_STATE = {
 export const CLOSED_STATE = {
   ...INITIAL_ITEM_STATE,
   item: null,
-  queue: null,
+  queue: createQueue([], 0),
   sourceLabel: '',
   status: 'paused',
   isExpanded: false,
@@ -50,3 +51,9 @@ export const createPlaybackStore = () =>
 export const getRepeatMode = ({ item, repeatModes }) => (item ? repeatModes[item.kind] : 'off')
 
 export const isPlayRequested = ({ status }) => status === 'playing' || status === 'loading'
+
+/** Returns the item that Next leads to, or undefined. */
+export const getNextItem = (state) =>
+  state.queue.items[getAdjacentIndex(state.queue, 1, getRepeatMode(state))]
+
+export const hasNextItem = (state) => getNextItem(state) !== undefined

@@ -22,7 +22,8 @@ export const createQueue = (items, index) => ({
 /** Moves the current item to index 0 and Fisher-Yates shuffles the rest, so each plays once. */
 export function shuffleQueue(queue) {
   const items = [...queue.items]
-  const swapItems = (first, second) => ([items[first], items[second]] = [items[second], items[first]])
+  const swapItems = (first, second) =>
+    ([items[first], items[second]] = [items[second], items[first]])
   swapItems(0, queue.index)
   for (let index = items.length - 1; index > 1; index--) {
     swapItems(index, 1 + Math.floor(Math.random() * index))

@@ -1,0 +1,153 @@
+// The full Video Player: the gestures, subtitles and controls that lie over VideoSurface.
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Text } from '../../components/Text.jsx'
+import { useDevice } from '../../hooks/platform.js'
+import { useSettings } from '../../hooks/queries.js'
+import { useFullScreen } from '../../hooks/use-full-screen.js'
+import { useItemLocation } from '../../hooks/use-item-location.js'
+import { useLayoutSize } from '../../hooks/use-layout-size.js'
+import { useWindowClass } from '../../hooks/use-window-class.js'
+import { motion } from '../../theme.js'
+import { showErrorToast } from '../../toast.js'
+import { LoadingIndicator } from '../controls/LoadingIndicator.jsx'
+import { PlaybackError } from '../controls/PlaybackError.jsx'
+import { PlayerHeader } from '../controls/PlayerHeader.jsx'
+import { usePlayerKeys } from '../controls/use-player-keys.js'
+import { isPlayRequested } from '../state/playback-store.js'
+import { usePlayback, usePlaybackState } from '../use-playback.js'
+import { BottomBar } from './BottomBar.jsx'
+import { SubtitleText } from './SubtitleText.jsx'
+import { TapSurface } from './TapSurface.jsx'
+import { TrackSheet } from './TrackSheet.jsx'
+import { CenterButtons } from './TransportButtons.jsx'
+import { useControlsVisibility } from './use-controls-visibility.js'
+
+export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } }) {
+  const { setExpanded } = usePlayback()
+  const isExpanded = usePlaybackState((state) => state.isExpanded)
+  const isPlaying = usePlaybackState(isPlayRequested)
+  const error = usePlaybackState((state) => state.error)
+  const hasCenterButtons = useSettings().centerButtons
+  const insets = useSafeAreaInsets()
+  const isShort = useWindowClass() === 'short'
+  const [isFullScreen, setIsFullScreen] = useState(false)
+  const [isTrackSheetOpen, setIsTrackSheetOpen] = useState(false)
+  const [isSeeking, setIsSeeking] = useState(false)
+  const [bottomBarSize, handleBottomBarLayout] = useLayoutSize()
+  const controls = useControlsVisibility(!isPlaying || isSeeking || isTrackSheetOpen)
+  const { isVisible, showControls } = controls
+  const toggleFullScreen = () => setIsFullScreen(!isFullScreen)
+
+  useFullScreen(isFullScreen && isExpanded, () => setIsFullScreen(false))
+  useKeepAwake(isPlaying)
+  usePlayerKeys({
+    extraHandlers: {
+      f: toggleFullScreen,
+      Escape: () => (isFullScreen ? setIsFullScreen(false) : setExpanded(false)),
+    },
+    onKeyHandled: showControls,
+  })
+
+  const visibility = useDerivedValue(() =>
+    withTiming(isVisible ? 1 : 0, { duration: motion.normal }),
+  )
+  const playerStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(expansion.get(), [0, 0.85, 1], [0, 0, 1]),
+  }))
+  const controlsStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }))
+
+  function handlePointerMove({ nativeEvent }) {
+    if (nativeEvent.pointerType === 'mouse') showControls()
+  }
+
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right }
+  // Each group of controls keeps them visible while it is in use.
+  const groupProps = { onTouchStart: showControls, onFocus: showControls }
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <Animated.View style={[styles.player, playerStyle]} onPointerMove={handlePointerMove}>
+        {isShort && <StatusBar hidden style="light" />}
+        {hasCenterButtons && <Animated.View style={[styles.dimmer, controlsStyle]} />}
+        <TapSurface
+          areControlsHidden={!isVisible}
+          onToggleControls={controls.toggleControls}
+          onToggleFullScreen={toggleFullScreen}
+        />
+        <Animated.View style={[styles.controls, !isVisible && styles.untouchable, controlsStyle]}>
+          <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]} {...groupProps}>
+            <VideoHeader item={item} />
+          </View>
+          {error && (
+            <View className="z-10 flex-1 items-center justify-center px-5">
+              <PlaybackError error={error} />
+            </View>
+          )}
+          {hasCenterButtons && !error && <CenterButtons {...groupProps} />}
+          <View
+            style={[styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
+            onLayout={handleBottomBarLayout}
+            {...groupProps}
+          >
+            <BottomBar
+              hasTransport={!hasCenterButtons}
+              isFullScreen={isFullScreen}
+              onSeekDrag={(positionMs) => setIsSeeking(positionMs !== null)}
+              onShowTracks={() => setIsTrackSheetOpen(true)}
+              onToggleFullScreen={toggleFullScreen}
+            />
+          </View>
+        </Animated.View>
+        {!isSeeking && (
+          <SubtitleText minBottom={isVisible ? (bottomBarSize?.height ?? 0) : insets.bottom} />
+        )}
+        <LoadingIndicator />
+        {isTrackSheetOpen && <TrackSheet onClose={() => setIsTrackSheetOpen(false)} />}
+      </Animated.View>
+    </GestureDetector>
+  )
+}
+
+function VideoHeader({ item }) {
+  const location = useItemLocation(item)
+  return (
+    <PlayerHeader item={item}>
+      <Text weight="semibold" role="heading" numberOfLines={1}>
+        {item.name}
+      </Text>
+      <Text variant="caption" color="soft" numberOfLines={1}>
+        {location}
+      </Text>
+    </PlayerHeader>
+  )
+}
+
+function useKeepAwake(isEnabled) {
+  const device = useDevice()
+  useEffect(() => {
+    if (!isEnabled) return
+    device.setKeepAwake(true).catch(showErrorToast)
+    return () => void device.setKeepAwake(false).catch(showErrorToast)
+  }, [device, isEnabled])
+}
+
+const SCRIM_COLOR = 'rgba(0, 0, 0, 0.68)'
+
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+  controls: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.3)' },
+  // The shadow extends the scrim as a gradient.
+  bar: { backgroundColor: SCRIM_COLOR, boxShadow: `0 0 32px 32px ${SCRIM_COLOR}` },
+})
