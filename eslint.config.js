@@ -35,6 +35,7 @@ const HERMES = Object.fromEntries(
     'URLSearchParams',
     'clearInterval',
     'clearTimeout',
+    'fetch',
     'queueMicrotask',
     'setInterval',
     'setTimeout',

@@ -114,6 +114,8 @@
  *   For the in-app chooser on platforms without a picker. `path` defaults to the home directory.
  * @property {(localUri: string) => string} formatLocalUri Returns a path for display.
  * @property {(enabled: boolean) => Promise<void>} setFullScreen On a phone, locks to landscape.
+ * @property {(listener: () => void) => () => void} [addFullScreenExitListener]
+ *   For platforms where the system can end full screen.
  * @property {(enabled: boolean) => Promise<void>} setKeepAwake
  * @property {(listener: (key: string) => boolean) => () => void} addKeyListener
  *   Reports KeyboardEvent.key for presses that no focused control consumes. Listeners run newest

@@ -11,6 +11,14 @@ async function setFullScreen(isEnabled) {
   else await document.exitFullscreen()
 }
 
+function addFullScreenExitListener(listener) {
+  const handleChange = () => {
+    if (document.fullscreenElement === null) listener()
+  }
+  document.addEventListener('fullscreenchange', handleChange)
+  return () => document.removeEventListener('fullscreenchange', handleChange)
+}
+
 /** @returns {import('@pleat/app/src/platform-interfaces.js').Device} */
 export function createDevice({ listDirectories }) {
   return {
@@ -18,6 +26,7 @@ export function createDevice({ listDirectories }) {
     listDirectories,
     formatLocalUri: (localUri) => localUri,
     setFullScreen,
+    addFullScreenExitListener,
     setKeepAwake: createWakeLock().setKeepAwake,
     addKeyListener: createKeyboard().addKeyListener,
     addWheelListener,

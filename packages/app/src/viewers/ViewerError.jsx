@@ -1,7 +1,7 @@
 // The error state of a viewer, with Retry unless the error is permanent.
 import { StatusMessage } from '../components/StatusMessage.jsx'
+import { isPermanentError } from '../errors.js'
 import { getKindInfo } from '../kinds.js'
-import { isPermanentError } from './viewer-errors.js'
 
 const TITLES_BY_KIND = { image: 'Can’t show this picture', pdf: 'Can’t open this PDF' }
 

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { IconButton } from '../../components/IconButton.jsx'
 import { Text } from '../../components/Text.jsx'
 import { useItemMenu } from '../../hooks/use-item-menu.js'
-import { useWindowClass } from '../use-window-class.js'
+import { useWindowClass } from '../../hooks/use-window-class.js'
 import { ImageActions } from './ImageActions.jsx'
 
 export function ImageHeader({ item, index, count, onBack }) {

@@ -1,7 +1,7 @@
 // The toggles for a document's layout.
 import { View } from 'react-native'
 import { Chip } from '../../components/Chip.jsx'
-import { useWindowClass } from '../use-window-class.js'
+import { useWindowClass } from '../../hooks/use-window-class.js'
 
 export function PdfLayoutChips({ layout, onChange }) {
   const hasIcons = useWindowClass() === 'large'

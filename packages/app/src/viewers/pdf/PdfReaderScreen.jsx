@@ -1,15 +1,15 @@
 // The PDF Reader: the injected PDF view between a header and a page bar.
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { StatusMessage } from '../../components/StatusMessage.jsx'
-import { useDevice, usePlayers } from '../../hooks/platform.js'
+import { usePlayers } from '../../hooks/platform.js'
+import { useFullScreen } from '../../hooks/use-full-screen.js'
 import { useKeyHandler } from '../../hooks/use-key-handler.js'
-import { showErrorToast } from '../../toast.js'
 import { PagerArrows } from '../PagerArrows.jsx'
 import { usePagerKeys } from '../use-pager-keys.js'
-import { useWindowClass } from '../use-window-class.js'
+import { useWindowClass } from '../../hooks/use-window-class.js'
 import { ViewerError } from '../ViewerError.jsx'
 import { PasswordPrompt } from './PasswordPrompt.jsx'
 import { PdfFooter } from './PdfFooter.jsx'
@@ -55,7 +55,7 @@ function PdfReader({ item, onBack, onRetry }) {
   usePagerKeys({ ...paging, controlsRef })
   useKeyHandler({ Escape: () => setIsImmersive(false) }, !hasControls)
   // On a phone, the device's full-screen mode would rotate an upright page.
-  useFullScreen(isLarge && !hasControls)
+  useFullScreen(isLarge && !hasControls, () => setIsImmersive(false))
 
   const handlePdfEvent = (event) => {
     if (event.type !== 'tap') session.handlePdfEvent(event)
@@ -118,13 +118,4 @@ function PdfReader({ item, onBack, onRetry }) {
       )}
     </View>
   )
-}
-
-function useFullScreen(isEnabled) {
-  const device = useDevice()
-  useEffect(() => {
-    if (!isEnabled) return
-    device.setFullScreen(true).catch(showErrorToast)
-    return () => void device.setFullScreen(false).catch(showErrorToast)
-  }, [device, isEnabled])
 }

@@ -1,4 +1,4 @@
-// Classifies the window for the viewers, whose bars depend on its height as well as its width.
+// Classifies the window for the viewers and players, whose layout also depends on its height.
 import { useWindowDimensions } from 'react-native'
 import { breakpoints } from '../theme.js'
 
