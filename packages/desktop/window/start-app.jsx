@@ -3,6 +3,7 @@ import Pdf from '@pleat/app/pdf/PdfView.jsx'
 import { App } from '@pleat/app/src/App.jsx'
 import { registerRootComponent } from 'expo'
 import { createDevice } from './device.js'
+import { createMediaPlayers } from './players/index.js'
 import { connectRpc } from './rpc-client.js'
 import './window.css'
 
@@ -11,7 +12,7 @@ export async function startApp(sessionPromise) {
   // Without a session, `library` rejects too, and App displays that error.
   const session = await sessionPromise.catch(() => null)
   const library = sessionPromise.then(({ rpcUrl }) => connectRpc(rpcUrl))
-  const players = { transcoderUrl: session?.transcoderUrl, Pdf }
+  const players = { ...createMediaPlayers({ transcoderUrl: session?.transcoderUrl }), Pdf }
   const device = createDevice({
     listDirectories: async (path) => (await library).listDirectories(path),
   })

@@ -1,0 +1,67 @@
+// Fills a media buffer from the transcoder, and restarts the conversion on a seek outside it.
+
+// A seek this far past the buffered range is served sooner by the running conversion.
+const SEEK_TOLERANCE_SECONDS = 1
+
+/**
+ * Streams from the element's current position until `signal` aborts.
+ *
+ * @param {object} options
+ * @param {HTMLMediaElement} options.element
+ * @param {Awaited<ReturnType<import('./media-buffer.js').attachMediaBuffer>>} options.buffer
+ * @param {ReturnType<import('./cue-track.js').createCueTrack>} options.cueTrack
+ * @param {(startMs: number, signal: AbortSignal) => AsyncIterable<object>} options.openStream
+ * @param {() => void} options.onEmpty The file has no media at or after the current position.
+ * @param {(error: Error) => void} options.onError
+ * @param {AbortSignal} options.signal
+ */
+export function startTranscodedStream(options) {
+  const { element, buffer, cueTrack, openStream, onEmpty, onError, signal } = options
+  let currentRun = null
+
+  async function fillBuffer(run, runSignal) {
+    await buffer.removeAll(runSignal)
+    cueTrack.clearCues()
+    run.hasClearedBuffer = true
+
+    for await (const packet of openStream(Math.floor(run.startSeconds * 1000), runSignal)) {
+      runSignal.throwIfAborted()
+      if (packet.type === 'cues') {
+        cueTrack.addCues(packet.cues)
+      } else {
+        await buffer.appendBytes(packet.bytes, runSignal)
+        buffer.skipGap()
+      }
+    }
+    runSignal.throwIfAborted()
+    if (buffer.listRanges().length > 0) buffer.endStream()
+    else onEmpty()
+  }
+
+  function startRun() {
+    currentRun?.controller.abort()
+    const controller = new AbortController()
+    const runSignal = AbortSignal.any([signal, controller.signal])
+    currentRun = { controller, startSeconds: element.currentTime, hasClearedBuffer: false }
+    fillBuffer(currentRun, runSignal).catch((error) => {
+      if (!runSignal.aborted) onError(error)
+    })
+  }
+
+  function isCoveredByCurrentRun(seconds) {
+    const { startSeconds, hasClearedBuffer } = currentRun
+    const ranges = hasClearedBuffer ? buffer.listRanges() : []
+    const start = ranges[0]?.start ?? startSeconds
+    const end = Math.max(ranges.at(-1)?.end ?? 0, startSeconds)
+    return seconds >= start && seconds <= end + SEEK_TOLERANCE_SECONDS
+  }
+
+  function handleSeeking() {
+    if (isCoveredByCurrentRun(element.currentTime)) buffer.skipGap()
+    else startRun()
+  }
+
+  element.addEventListener('seeking', handleSeeking, { signal })
+  element.addEventListener('waiting', () => element.seeking || buffer.skipGap(), { signal })
+  startRun()
+}
