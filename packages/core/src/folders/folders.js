@@ -1,0 +1,93 @@
+// Opens a directory from live listings, falling back to cached ones on timeout or when offline.
+import pTimeout from 'p-timeout'
+import { markHandled } from '../cancellation.js'
+import { LISTING_TIMEOUT_MS } from '../limits.js'
+import { parsePath } from '../paths.js'
+import { createTimeoutError } from '../roots/connect-root.js'
+import { isRootOffline } from '../roots/root-registry.js'
+import { Priority } from '../roots/scheduler.js'
+import { invalidatesListing } from './listing-store.js'
+import { createListing } from './listing.js'
+import { createViewBuilder } from './view-builder.js'
+
+/** How long flattening may continue after the first listing. */
+export const FLATTEN_TIMEOUT_MS = 3000
+
+export function createFolders(services) {
+  const { events, rootRegistry, listingStore, crawler } = services
+  const buildView = createViewBuilder(services)
+
+  const parseRequest = ({ rootId, path = '/', exact, pinnedPath }) => ({
+    root: rootRegistry.getRoot(rootId),
+    path: parsePath(path),
+    exact,
+    pinnedPath,
+  })
+
+  function emitListingsChanged(root, paths) {
+    if (paths.length > 0) events.emit({ type: 'listings', rootId: root.id, paths })
+  }
+
+  /** Lists `path` and updates the cache, also if the caller has timed out in the meantime. */
+  async function refreshListing(root, path) {
+    try {
+      const entries = await root.connection.list(parsePath(path), { priority: Priority.BROWSING })
+      const listing = createListing(path, entries)
+      emitListingsChanged(root, await listingStore.saveListings(root.id, [listing]))
+      return listing
+    } catch (error) {
+      if (invalidatesListing(error) && !isRootOffline(root)) {
+        emitListingsChanged(root, await listingStore.deleteListings(root.id, path))
+      }
+      throw error
+    }
+  }
+
+  function refreshFirstListing(root, path) {
+    const refreshing = refreshListing(root, path)
+    return pTimeout(refreshing, {
+      milliseconds: LISTING_TIMEOUT_MS,
+      fallback() {
+        rootRegistry.setStatus(root, 'unreachable')
+        markHandled(refreshing.then(() => emitListingsChanged(root, [path])))
+        throw createTimeoutError()
+      },
+    })
+  }
+
+  /** Resolves to the cached listing, or null, if there is no live listing by `deadline`. */
+  async function getSubdirectoryListing(root, path, deadline) {
+    const loadCachedListing = () => listingStore.loadListing(root.id, path)
+    const milliseconds = deadline - Date.now()
+    if (milliseconds <= 0) return loadCachedListing()
+    return pTimeout(refreshListing(root, path), { milliseconds }).catch(loadCachedListing)
+  }
+
+  async function peekFolder(input) {
+    const request = parseRequest(input)
+    return buildView(request, (path) => listingStore.loadListing(request.root.id, path))
+  }
+
+  async function openFolder(input) {
+    const request = parseRequest(input)
+    const { root } = request
+
+    let firstListing
+    try {
+      firstListing = await refreshFirstListing(root, request.path)
+    } catch (error) {
+      const cachedView = isRootOffline(root) ? await peekFolder(input) : null
+      if (!cachedView) throw error
+      return cachedView
+    }
+
+    const deadline = Date.now() + FLATTEN_TIMEOUT_MS
+    const view = await buildView(request, async (path) =>
+      path === request.path ? firstListing : getSubdirectoryListing(root, path, deadline),
+    )
+    crawler.requestAutomaticCrawl(root.id)
+    return view
+  }
+
+  return { openFolder, peekFolder }
+}

@@ -1,0 +1,36 @@
+// The routes that serve a file's own bytes. They differ only in scheduling priority.
+import { getFileType } from '../items/file-types.js'
+import { Priority } from '../roots/scheduler.js'
+import { parseRangeHeader } from './range-header.js'
+
+export function createFileRoutes({ mediaStreams }) {
+  async function serveFile({ itemId, method, headers: requestHeaders, signal }, priority) {
+    const source = await mediaStreams.getSource(itemId, { priority, signal })
+    const { name, size } = source.item
+    const { status, start, end } = parseRangeHeader(requestHeaders.range, size)
+
+    const headers = {
+      'accept-ranges': 'bytes',
+      'content-length': String(end - start),
+      'content-type': getFileType(name).mimeType,
+    }
+    if (status === 206) headers['content-range'] = `bytes ${start}-${end - 1}/${size}`
+    if (status === 416) headers['content-range'] = `bytes */${size}`
+    if (method === 'HEAD' || start === end) return { status, headers }
+
+    const body = await mediaStreams.openStream(source, { start, end, priority, signal })
+    return { status, headers, body }
+  }
+
+  const createRoute = (priority) => (request) =>
+    serveFile(request, priority).catch((error) => {
+      mediaStreams.reportReadError(request.itemId, priority, error)
+      throw error
+    })
+
+  return {
+    'GET media': createRoute(Priority.PLAYBACK),
+    'GET preview-input': createRoute(Priority.BROWSING),
+    'GET thumbnail-input': createRoute(Priority.THUMBNAIL),
+  }
+}

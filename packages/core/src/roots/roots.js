@@ -1,0 +1,145 @@
+// Adding, listing, editing and removing roots.
+import { z } from 'zod'
+import { createListing } from '../folders/listing.js'
+import { deleteUserData } from '../items/snapshots.js'
+import { applyPatch, parseInput } from '../validation.js'
+import { testRoot } from './connect-root.js'
+import { DEFAULT_SMB_PORT, smbFieldsSchema, textFieldSchema } from './smb-fields.js'
+
+const CACHE_TABLES = ['directories', 'crawls', 'audio_tags', 'durations']
+
+const kindSchema = z.object({ kind: z.enum(['local', 'smb']) })
+const localFieldsSchema = z.object({
+  localUri: z.string('Choose a folder.').regex(/\S/),
+  displayName: textFieldSchema,
+})
+const renameSchema = z.object({
+  displayName: textFieldSchema.pipe(z.string().trim().min(1, 'Enter a name.')),
+})
+
+function parseRootFields(input) {
+  const { kind } = parseInput(kindSchema, input)
+  if (kind === 'smb') return { kind, localUri: null, ...parseInput(smbFieldsSchema, input) }
+
+  const { localUri, displayName } = parseInput(localFieldsSchema, input)
+  const directoryName = localUri.split(/[\\/]/).filter(Boolean).at(-1) ?? localUri
+  return {
+    kind,
+    localUri,
+    displayName: displayName.trim() || directoryName,
+    host: null,
+    port: DEFAULT_SMB_PORT,
+    share: null,
+    basePath: '/',
+    username: null,
+    password: '',
+  }
+}
+
+export function createRoots(services) {
+  const { db, drivers, events, rootRegistry, listingStore, crawler } = services
+  const { downloads, mediaStreams, thumbnailCache } = services
+
+  /** @returns {import('../records.js').Root} */
+  function getRootRecord(rootId) {
+    const { connection, hasPassword, isAuthRejected, ...root } = rootRegistry.getRoot(rootId)
+    return { ...root, isGuest: Boolean(root.isGuest), indexProgress: crawler.getProgress(rootId) }
+  }
+
+  const listRoots = async () => rootRegistry.getAllRoots().map(({ id }) => getRootRecord(id))
+
+  async function probeRoots() {
+    await Promise.all(rootRegistry.getAllRoots().map(rootRegistry.probeRoot))
+    await crawler.resumeInterruptedCrawls()
+    return listRoots()
+  }
+
+  async function testInput(input) {
+    const { password, ...fields } = parseRootFields(input)
+    const { basePath, entries, isGuest } = await testRoot(drivers.connect, { ...fields, password })
+    const columns = {
+      ...fields,
+      basePath,
+      isGuest,
+      hasPassword: password !== '',
+      isAuthRejected: false,
+      lastReachable: Date.now(),
+    }
+    return { columns, password, listing: createListing('/', entries) }
+  }
+
+  async function addRoot(input) {
+    const { columns, password, listing } = await testInput(input)
+    const id = drivers.randomUUID()
+    const passwordRef = `root.${id}`
+    if (password) await drivers.secrets.set(passwordRef, password)
+    try {
+      await rootRegistry.insertRoot({ id, passwordRef, createdAt: Date.now(), ...columns })
+    } catch (error) {
+      await drivers.secrets.delete(passwordRef)
+      throw error
+    }
+    await listingStore.saveListings(id, [listing])
+    crawler.requestAutomaticCrawl(id)
+    return getRootRecord(id)
+  }
+
+  async function updateRoot(rootId, patch) {
+    const root = rootRegistry.getRoot(rootId)
+    if (Object.keys(patch).every((field) => field === 'displayName')) {
+      await rootRegistry.renameRoot(root, parseInput(renameSchema, patch).displayName)
+    } else {
+      await updateConnectionFields(root, patch)
+    }
+    return getRootRecord(rootId)
+  }
+
+  async function updateConnectionFields(root, patch) {
+    const current = { ...root, password: await rootRegistry.getPassword(root) }
+    const { columns, password, listing } = await testInput({
+      ...applyPatch(current, patch),
+      kind: root.kind,
+    })
+    // Share names are case-insensitive.
+    const isSameLocation =
+      columns.share?.toLowerCase() === root.share?.toLowerCase() &&
+      columns.basePath === root.basePath
+
+    if (password) await drivers.secrets.set(root.passwordRef, password)
+    else if (root.hasPassword) await drivers.secrets.delete(root.passwordRef)
+    crawler.stopCrawl(root.id)
+    await rootRegistry.reconfigureRoot(root, columns)
+    mediaStreams.discardSources()
+
+    if (!isSameLocation) {
+      await db.runTransaction((query) => deleteCachedRows(query, root.id))
+      await thumbnailCache.deleteRootThumbnails(root.id)
+    }
+    if (columns.localUri !== root.localUri) await crawler.expireCrawl(root.id)
+    await listingStore.saveListings(root.id, [listing])
+    events.emit({ type: 'listings', rootId: root.id, paths: ['/'] })
+    crawler.requestAutomaticCrawl(root.id)
+  }
+
+  async function removeRoot(rootId, { keepDownloads = true } = {}) {
+    const root = rootRegistry.getRoot(rootId)
+    crawler.stopCrawl(rootId)
+    await downloads.cancelRootDownloads(rootId, { keepCompleted: keepDownloads })
+    if (root.hasPassword) await drivers.secrets.delete(root.passwordRef)
+    await db.runTransaction(async (query) => {
+      await deleteUserData(query, rootId)
+      await deleteCachedRows(query, rootId)
+      await query('DELETE FROM roots WHERE id = ?', [rootId])
+    })
+    rootRegistry.unregisterRoot(rootId)
+    mediaStreams.discardSources()
+    for (const type of ['favorites', 'history', 'downloads']) events.emit({ type })
+    await thumbnailCache.deleteRootThumbnails(rootId)
+  }
+
+  return { addRoot, listRoots, probeRoots, updateRoot, removeRoot }
+}
+
+async function deleteCachedRows(query, rootId) {
+  for (const table of CACHE_TABLES) await query(`DELETE FROM ${table} WHERE rootId = ?`, [rootId])
+}

@@ -1,0 +1,51 @@
+// Parses an audio file's tags and embedded art with music-metadata, over range requests.
+import { parseFromTokenizer } from 'music-metadata'
+import { fromBlob } from 'strtok3/core'
+import { createLimitError, MAX_TAG_BYTES } from '../limits.js'
+import { createBlockReader } from './block-reader.js'
+
+/**
+ * A file that cannot be parsed gives null for every field. A failed read rejects.
+ *
+ * @param {import('../stream/sources.js').Source} source
+ * @param {import('../roots/connection.js').RequestOptions} options
+ */
+export async function parseTags(source, options) {
+  const { common = {}, format = {} } = await parseMetadata(source, options)
+  const pictures = common.picture ?? []
+  const cover = pictures.find((picture) => /front/i.test(picture.type ?? '')) ?? pictures[0]
+  return {
+    title: common.title?.trim() || null,
+    artist: (common.artist ?? common.albumartist)?.trim() || null,
+    album: common.album?.trim() || null,
+    trackNo: common.track?.no ?? null,
+    discNo: common.disk?.no ?? null,
+    durationMs: Number.isFinite(format.duration) ? Math.round(format.duration * 1000) : null,
+    artBytes: cover?.data ?? null,
+  }
+}
+
+async function parseMetadata(source, options) {
+  const readRange = createBlockReader(source, options)
+  // Some parsers catch a failed read and return partial tags, so the error is recorded here.
+  let readError = null
+
+  async function readArrayBuffer(start, end) {
+    try {
+      return (await readRange(start, end)).buffer
+    } catch (error) {
+      readError = error
+      throw error
+    }
+  }
+
+  const { name, size } = source.item
+  const blob = { size, slice: (start, end) => ({ arrayBuffer: () => readArrayBuffer(start, end) }) }
+  const tokenizer = fromBlob(blob, { fileInfo: { path: name }, maxBufferSize: MAX_TAG_BYTES })
+
+  // The `duration` option stays off: it reads Ogg and headerless VBR files to the end.
+  const [result] = await Promise.allSettled([parseFromTokenizer(tokenizer)])
+  if (readError) throw readError
+  if (result.reason?.name === 'BufferSizeError') throw createLimitError('tags')
+  return result.value ?? {}
+}
