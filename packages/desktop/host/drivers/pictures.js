@@ -20,7 +20,6 @@ export function createPictures({ programPaths } = {}) {
   return {
     displayableFormats: ['jpeg', 'png', 'gif', 'webp', 'avif'],
     concurrency,
-    acceptsPartialRanges: true,
 
     resizeImage: imageResizer.resizeImage,
 

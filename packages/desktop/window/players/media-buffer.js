@@ -34,7 +34,7 @@ export async function attachMediaBuffer(element, { mimeType, durationMs, signal 
   const getSecondsAhead = () => (listRanges().at(-1)?.end ?? 0) - element.currentTime
 
   async function waitUntilIdle(signal) {
-    if (sourceBuffer.updating) await waitForEvent(sourceBuffer, ['updateend'], signal)
+    while (sourceBuffer.updating) await waitForEvent(sourceBuffer, ['updateend'], signal)
     signal.throwIfAborted()
   }
 

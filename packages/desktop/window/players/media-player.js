@@ -94,7 +94,7 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
 
   function play() {
     if (!loader) return
-    if (hasEnded) seekTo(0)
+    if (hasEnded || element.ended) seekTo(0)
     shouldPlay = true
     syncElement()
   }

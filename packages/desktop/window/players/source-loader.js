@@ -43,6 +43,7 @@ export function startSourceLoader(options) {
   let probePromise = null
   let info = null
   let selection = null
+  let transcodedStream = null
 
   const isReady = () => pendingPositionMs === null
   const getPositionMs = () => pendingPositionMs ?? Math.round(element.currentTime * 1000)
@@ -114,7 +115,7 @@ export function startSourceLoader(options) {
     const buffer = await attachMediaBuffer(element, { mimeType, durationMs, signal })
     element.addEventListener('error', handleRouteFailure, { signal })
     markReady()
-    startTranscodedStream({
+    transcodedStream = startTranscodedStream({
       element,
       buffer,
       cueTrack,
@@ -175,8 +176,12 @@ export function startSourceLoader(options) {
     },
 
     seekTo(positionMs) {
-      if (isReady()) element.currentTime = positionMs / 1000
-      else pendingPositionMs = positionMs
+      if (isReady()) {
+        element.currentTime = positionMs / 1000
+        transcodedStream?.handleSeek()
+      } else {
+        pendingPositionMs = positionMs
+      }
     },
 
     selectAudioTrack(trackId) {

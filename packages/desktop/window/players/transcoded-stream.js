@@ -56,12 +56,17 @@ export function startTranscodedStream(options) {
     return seconds >= start && seconds <= end + SEEK_TOLERANCE_SECONDS
   }
 
-  function handleSeeking() {
-    if (isCoveredByCurrentRun(element.currentTime)) buffer.skipGap()
-    else startRun()
+  function handleWaiting() {
+    if (currentRun.hasClearedBuffer) buffer.skipGap()
   }
 
-  element.addEventListener('seeking', handleSeeking, { signal })
-  element.addEventListener('waiting', () => element.seeking || buffer.skipGap(), { signal })
+  element.addEventListener('waiting', handleWaiting, { signal })
   startRun()
+
+  return {
+    /** Must be called synchronously after each change of `element.currentTime`. */
+    handleSeek() {
+      if (!isCoveredByCurrentRun(element.currentTime)) startRun()
+    },
+  }
 }
