@@ -23,7 +23,8 @@ export function createListingPool(primarySession, openExtraSession) {
   async function addSession() {
     isConnecting = true
     try {
-      extraSlots.push({ session: await openExtraSession(), listingCount: 0 })
+      const session = await openExtraSession()
+      extraSlots.push({ session, listingCount: 0 })
     } catch (error) {
       connectError = error
     }

@@ -27,13 +27,17 @@ export const defineBytes = (size) => ({
 /** A field that is encoded as zeros and not decoded. */
 export const defineUnused = (size) => ({ size })
 
-/** Like `subarray`, but throws a 'protocol' error instead of truncating. */
-export function sliceBytes(buffer, offset, length) {
+function assertInBounds(buffer, offset, length) {
   if (offset + length > buffer.length) {
     throw createProtocolError(
       `Offset ${offset} and length ${length} exceed a buffer of ${buffer.length} bytes`,
     )
   }
+}
+
+/** Like `subarray`, but throws a 'protocol' error instead of truncating. */
+export function sliceBytes(buffer, offset, length) {
+  assertInBounds(buffer, offset, length)
   return buffer.subarray(offset, offset + length)
 }
 
@@ -58,20 +62,23 @@ export function defineStruct(typesByName) {
     if (type.read) fields.push({ name, type, offset: size })
     size += type.size
   }
+  const zeroedStruct = Buffer.alloc(size)
 
   return {
     size,
     encode(values, ...trailingBuffers) {
-      const buffer = Buffer.concat([Buffer.alloc(size), ...trailingBuffers])
+      const buffer = Buffer.concat([zeroedStruct, ...trailingBuffers])
       for (const { name, type, offset } of fields) {
         if (values[name] !== undefined) type.write(buffer, offset, values[name])
       }
       return buffer
     },
     decode(buffer, structOffset = 0) {
-      const bytes = sliceBytes(buffer, structOffset, size)
+      assertInBounds(buffer, structOffset, size)
       const values = {}
-      for (const { name, type, offset } of fields) values[name] = type.read(bytes, offset)
+      for (const { name, type, offset } of fields) {
+        values[name] = type.read(buffer, structOffset + offset)
+      }
       return values
     },
   }

@@ -126,7 +126,7 @@ export function openConnection(endpoint, signal) {
 
     const { compound, index, message } = pending
     pendingByMessageId.delete(messageId)
-    compound.responses[index] = { ...response, requestMessage: message }
+    compound.responses[index] = { requestMessage: message, ...response }
     if (compound.responses.every(Boolean)) compound.resolve?.(compound.responses)
   }
 

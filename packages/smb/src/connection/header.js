@@ -76,7 +76,7 @@ export function parseMessages(frame) {
     if (!isResponse || length < HEADER_BYTES) {
       throw createProtocolError(`Invalid SMB2 response header at offset ${offset}`)
     }
-    responses.push({ ...header, message: sliceBytes(frame, offset, length) })
+    responses.push({ message: sliceBytes(frame, offset, length), ...header })
     offset += length
   }
   return responses

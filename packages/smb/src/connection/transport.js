@@ -91,7 +91,7 @@ export function createFrameDecoder(onFrame) {
       filledBytes = 0
       if (destination === header) {
         const frameLength = parseFrameLength(header)
-        if (frameLength > 0) destination = Buffer.allocUnsafeSlow(frameLength)
+        if (frameLength > 0) destination = Buffer.allocUnsafe(frameLength)
       } else {
         onFrame(destination)
         destination = header
