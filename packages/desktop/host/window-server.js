@@ -11,9 +11,16 @@ import { startServices } from './services.js'
 import { sendSession } from './session-response.js'
 
 /**
+ * @typedef {object} WindowServer
+ * @property {string} launchUrl Other users can read it in the browser's command line, so it
+ *   contains a launch code instead of a token.
+ * @property {() => boolean} isLaunchCodeUsed
+ * @property {() => Promise<void>} close
+ */
+
+/**
  * @param {{ library: object, webDirectory: string }} options
- * @returns {Promise<{ launchUrl: string, close: () => Promise<void> }>} `launchUrl` is visible to
- *   other users in the browser's command line, so it contains a launch code instead of a token.
+ * @returns {Promise<WindowServer>}
  */
 export async function startWindowServer({ library, webDirectory }) {
   const { server, port, close: closeServer } = await listenOnLoopback()
@@ -49,6 +56,7 @@ export async function startWindowServer({ library, webDirectory }) {
 
   return {
     launchUrl: `${origin}/#${launchCode}`,
+    isLaunchCodeUsed: () => isLaunchCodeUsed,
     async close() {
       await closeServer()
       await services.close()
