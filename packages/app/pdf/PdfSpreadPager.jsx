@@ -2,7 +2,7 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { useLayoutSize } from '../src/viewers/pager/use-layout-size.js'
+import { useLayoutSize } from '../src/hooks/use-layout-size.js'
 import { usePageStates } from '../src/viewers/pager/use-page-states.js'
 import { FIT_ZOOM, fitSize } from '../src/viewers/pager/zoom-geometry.js'
 import { ZoomPager } from '../src/viewers/pager/ZoomPager.jsx'
