@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   'file-type',
   'image-dimensions',
+  'iso-639-2',
   'music-metadata',
   'nativewind',
   'pretty-bytes',

@@ -30,6 +30,8 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
   let isReloadRequired = false
   // True until `openItem` has returned the saved position.
   let isResumePending = false
+  // Distinct from the status, because an engine may also report 'paused' when it fails.
+  let isPausedByUser = false
   let recoveryPositionMs = -Infinity
 
   const getItem = () => store.getState().item
@@ -64,6 +66,7 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     if (item.id !== getItem()?.id) recoveryPositionMs = -Infinity
     revision += 1
     isReloadRequired = false
+    isPausedByUser = false
     isResumePending = positionMs === null
     clock.setItem(item, positionMs ?? 0)
     store.setState({ ...INITIAL_ITEM_STATE, queue, item })
@@ -100,7 +103,8 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     const isRepeated = Math.abs(positionMs - recoveryPositionMs) < MIN_RECOVERY_DISTANCE_MS
     if (error.code !== 'unreachable' || isRepeated) return showError(error)
     recoveryPositionMs = positionMs
-    restartItem()
+    if (isPausedByUser) isReloadRequired = true
+    else restartItem()
   }
 
   /** @param {{ code: string, message: string } | null} engineError Null for an end of file. */
@@ -131,7 +135,7 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
       if (isSuperseded()) return
       if (readError) {
         setCurrentItem(previous.queue, previousPositionMs)
-        return showError(readError)
+        return handleReadError(readError)
       }
       await Promise.all([library.openItem(itemId), backends.audio.syncQueue()])
     })
@@ -143,6 +147,7 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     isReloadRequired = false
     store.setState({ status, error: null })
     if (status === 'paused') clock.savePosition()
+    else isPausedByUser = false
   }
 
   function handleEvent(event) {
@@ -156,11 +161,13 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
   }
 
   function play() {
+    isPausedByUser = false
     if (isEngineUsable()) runTask(() => getBackend().play())
     else if (!isPlayRequested(store.getState())) restartItem()
   }
 
   function pause() {
+    isPausedByUser = true
     if (isOpening) {
       revision += 1
       store.setState({ status: 'paused' })

@@ -2,6 +2,9 @@
 import { createMediaSource } from './media-source.js'
 import { createEmbeddedOptions, createSidecarOptions } from './track-options.js'
 
+// A sidecar shows by default, because the user put it there.
+const ANY_SIDECAR = { label: null, isSidecar: true }
+
 /** Returns a Backend, plus the methods for the video surface and the track menu. */
 export function createVideoBackend({ library, store, onEvent, onError }) {
   /** @type {{ current: import('../../platform-interfaces.js').VideoEngine | null } | null} */
@@ -12,8 +15,8 @@ export function createVideoBackend({ library, store, onEvent, onError }) {
   let sidecarOptions = []
   let embeddedOptions = []
   let preferredAudioLabel
-  // Undefined until the user chooses, and null for "Off".
-  let preferredSubtitleLabel
+  // Null for "Off".
+  let preferredSubtitle = ANY_SIDECAR
 
   const getEngine = () => engineRef?.current
 
@@ -45,16 +48,12 @@ export function createVideoBackend({ library, store, onEvent, onError }) {
     }
   }
 
-  /** Without a preference the first sidecar is selected, because the user put it there. */
   function updateSubtitleOptions() {
     const subtitleOptions = [...sidecarOptions, ...embeddedOptions]
     store.setState({ subtitleOptions })
-    if (store.getState().subtitleOptionId !== null) return
-    applySubtitleOption(
-      preferredSubtitleLabel === undefined
-        ? sidecarOptions[0]
-        : subtitleOptions.find(({ label }) => label === preferredSubtitleLabel),
-    )
+    if (preferredSubtitle === null || store.getState().subtitleOptionId !== null) return
+    const matchingOption = subtitleOptions.find(({ label }) => label === preferredSubtitle.label)
+    applySubtitleOption(matchingOption ?? (preferredSubtitle.isSidecar ? sidecarOptions[0] : null))
   }
 
   function handleTracks({ audioTracks, audioTrackId, subtitleTracks }) {
@@ -110,14 +109,14 @@ export function createVideoBackend({ library, store, onEvent, onError }) {
     handleEngineEvent,
     resetPreferences() {
       preferredAudioLabel = undefined
-      preferredSubtitleLabel = undefined
+      preferredSubtitle = ANY_SIDECAR
     },
     selectAudioOption(option) {
       preferredAudioLabel = option.label
       applyAudioOption(option)
     },
     selectSubtitleOption(option) {
-      preferredSubtitleLabel = option?.label ?? null
+      preferredSubtitle = option
       applySubtitleOption(option)
     },
   }
