@@ -10,7 +10,7 @@ const AUTHORITY = /^(?:([^:]*)(?::(.*))?@)?([^@]*)$/
 const HOST_PATTERNS = [
   /^\[([\da-f:.]+(?:%[\w.-]+)?)\](?::(\d+))?$/i,
   /^((?:[\da-f]{0,4}:){2,7}[\da-f.]*(?:%[\w.-]+)?)$/i,
-  /^([\w.\u00c0-\uffff-]+)(?::(\d+))?$/,
+  /^(?![.-])([\w.\u00c0-\uffff-]+)(?::(\d+))?$/,
 ]
 
 export const hasUrlScheme = (text) => URL_SCHEME.test(cleanPastedText(text))
@@ -32,7 +32,7 @@ export const splitTypedPath = (text) =>
  */
 export function parseSmbAddress(text) {
   const decode = hasUrlScheme(text) ? decodePercentEscapes : (part) => part
-  const [authority = '', share, ...names] = splitTypedPath(
+  const [authority = '', ...encodedNames] = splitTypedPath(
     cleanPastedText(text).replace(URL_SCHEME, ''),
   )
   const [, username, password, hostAndPort = ''] = AUTHORITY.exec(authority) ?? []
@@ -42,10 +42,11 @@ export function parseSmbAddress(text) {
   const [, host, port] = hostMatch.find(Boolean) ?? []
   if (!host) return null
 
+  const [share, ...names] = splitTypedPath(`/${encodedNames.map(decode).join('/')}`)
   const address = { host }
   if (port) address.port = Number(port)
-  if (share) address.share = decode(share)
-  if (names.length > 0) address.basePath = `/${names.map(decode).join('/')}`
+  if (share) address.share = share
+  if (names.length > 0) address.basePath = `/${names.join('/')}`
   if (username) address.username = decode(username).replace(';', '\\')
   if (password) address.password = decode(password)
   return address
