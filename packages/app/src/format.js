@@ -1,6 +1,10 @@
 // Formats sizes, durations, dates and paths for display.
+import { splitPath } from '@pleat/core/paths'
+import { DEFAULT_SMB_PORT } from '@pleat/core/roots/smb-fields'
 import { format } from 'date-fns/format'
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
+import { isToday } from 'date-fns/isToday'
+import { isYesterday } from 'date-fns/isYesterday'
 import prettyBytes from 'pretty-bytes'
 
 const MINUTE_MS = 60_000
@@ -27,6 +31,11 @@ export function formatRoundedDuration(durationMs) {
 
 export const formatDate = (timestamp) => format(timestamp, 'MMM d, yyyy')
 
+export function formatDay(timestamp) {
+  if (isToday(timestamp)) return 'Today'
+  return isYesterday(timestamp) ? 'Yesterday' : formatDate(timestamp)
+}
+
 export const formatTime = (timestamp) => format(timestamp, 'p')
 
 /** Returns "just now" or "2 hours ago". */
@@ -39,10 +48,16 @@ export const formatTimeAgo = (timestamp) =>
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`
 
+/** Returns a file's size, a directory's entry count, or null if that count is unknown. */
+export function formatItemSize({ isDir, size, childCount }) {
+  if (!isDir) return formatBytes(size)
+  return childCount == null ? null : formatCount(childCount, 'item')
+}
+
+export const formatRating = (stars) => (stars ? formatCount(stars, 'star') : 'Not rated')
+
 /** Joins the truthy `parts` with middle dots. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ')
-
-export const splitPath = (path) => path.split('/').filter(Boolean)
 
 /** Returns the upper-case extension of `fileName`, or an empty string. */
 export const getExtension = (fileName) => /.\.([^.]+)$/.exec(fileName)?.[1].toUpperCase() ?? ''
@@ -53,6 +68,6 @@ export const getTrackTitle = (item) => item.tag?.title ?? item.name
 export function formatRootAddress(root, device) {
   if (root.kind === 'local') return device.formatLocalUri(root.localUri)
   const host = root.host.includes(':') ? `[${root.host}]` : root.host
-  const port = root.port === 445 ? '' : `:${root.port}`
+  const port = root.port === DEFAULT_SMB_PORT ? '' : `:${root.port}`
   return [`smb://${host}${port}`, root.share, ...splitPath(root.basePath)].join('/')
 }

@@ -3,8 +3,12 @@ import { create } from 'zustand'
 
 export const useToastStore = create(() => ({ toast: null, hostIds: [] }))
 
-export function showToast(message) {
-  useToastStore.setState({ toast: { message, isError: false } })
+/**
+ * @param {string} message
+ * @param {{ label: string, onPress: () => void }} [action]
+ */
+export function showToast(message, action) {
+  useToastStore.setState({ toast: { message, action, isError: false } })
 }
 
 /** @param {Error} error A library error, whose message is written for the user. */

@@ -1,6 +1,6 @@
 // Five stars. With `onChange` they are buttons, and pressing the current rating clears it.
 import { View } from 'react-native'
-import { formatCount } from '../format.js'
+import { formatRating } from '../format.js'
 import { Icon } from './Icon.jsx'
 import { IconButton } from './IconButton.jsx'
 
@@ -10,8 +10,6 @@ const getStarStyle = (value, stars) =>
   value <= (stars ?? 0)
     ? { icon: 'star', color: 'caution' }
     : { icon: 'star-outline', color: 'muted' }
-
-export const formatRating = (stars) => (stars ? formatCount(stars, 'star') : 'Not rated')
 
 /** @param {{ stars: number | null, onChange?: (stars: number | null) => void, size?: number }} props */
 export function StarRating({ stars, onChange, size = onChange ? 24 : 15 }) {

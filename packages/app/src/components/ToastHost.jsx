@@ -6,6 +6,7 @@ import { hideToast, registerToastHost, useToastStore } from '../toast.js'
 import { Icon } from './Icon.jsx'
 import { IconButton } from './IconButton.jsx'
 import { Text } from './Text.jsx'
+import { TextButton } from './TextButton.jsx'
 
 const TOAST_TIMEOUT_MS = 4000
 const ERROR_TIMEOUT_MS = 8000
@@ -39,6 +40,15 @@ export function ToastHost() {
       <Text variant="label" className="flex-1 py-2">
         {toast.message}
       </Text>
+      {toast.action && (
+        <TextButton
+          label={toast.action.label}
+          onPress={() => {
+            hideToast()
+            toast.action.onPress()
+          }}
+        />
+      )}
       <IconButton icon="x" label="Dismiss" size={18} color="soft" onPress={hideToast} />
     </View>
   )

@@ -17,6 +17,14 @@ export function Touchable({
     onLongPress()
   }
 
+  // A browser activates only buttons with Space, but switches, radios and tabs need it too.
+  const handleKeyDown = (event) => {
+    if (event.key !== ' ' || isDisabled) return
+    event.preventDefault()
+    event.stopPropagation()
+    props.onPress(event)
+  }
+
   return (
     <Pressable
       role={role}
@@ -24,6 +32,7 @@ export function Touchable({
       disabled={isDisabled}
       onLongPress={onLongPress}
       onContextMenu={onLongPress && handleContextMenu}
+      onKeyDown={role === 'button' ? undefined : handleKeyDown}
       className={`active:opacity-70 ${FOCUS_CLASSES} ${isDisabled ? 'opacity-50' : ''} ${className}`}
       {...props}
     />

@@ -1,5 +1,6 @@
 // The queries that many screens share. A query key starts with the type of the library event
 // that invalidates it.
+import { useIsFocused } from '@react-navigation/native'
 import { queryOptions, useQuery } from '@tanstack/react-query'
 import { useLibrary } from './platform.js'
 
@@ -30,5 +31,9 @@ export const useRoot = (rootId) => useRoots().find((root) => root.id === rootId)
 
 export function useDownloadsQuery() {
   const library = useLibrary()
-  return useQuery({ queryKey: ['downloads'], queryFn: () => library.listDownloads() })
+  return useQuery({
+    queryKey: ['downloads'],
+    queryFn: () => library.listDownloads(),
+    enabled: useIsFocused(),
+  })
 }

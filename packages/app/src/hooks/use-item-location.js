@@ -1,5 +1,6 @@
 // Returns an item's root and parent directory for display, as in "Photos · Coast".
-import { joinDetails, splitPath } from '../format.js'
+import { splitPath } from '@pleat/core/paths'
+import { joinDetails } from '../format.js'
 import { useRoot } from './queries.js'
 
 export function useItemLocation(item) {

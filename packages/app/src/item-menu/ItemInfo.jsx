@@ -6,6 +6,7 @@ import {
   formatCount,
   formatDate,
   formatDuration,
+  formatItemSize,
   formatRootAddress,
   formatTime,
   getExtension,
@@ -18,7 +19,7 @@ import { getKindInfo } from '../kinds.js'
 const getDirectoryProperties = (item) => ({
   Kind: getKindInfo(item).label,
   'Opens as': item.label,
-  Contains: item.childCount != null && formatCount(item.childCount, 'item'),
+  Contains: formatItemSize(item),
 })
 
 const getFileProperties = (item) => ({

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Sheet } from '../components/Sheet.jsx'
 import { Text } from '../components/Text.jsx'
 import { Thumbnail } from '../components/Thumbnail.jsx'
-import { formatBytes, formatDate, joinDetails } from '../format.js'
+import { formatDate, formatItemSize, joinDetails } from '../format.js'
 import { useLiveItem } from '../hooks/use-live-item.js'
 import { getKindInfo } from '../kinds.js'
 import { ItemActions } from './ItemActions.jsx'
@@ -43,11 +43,7 @@ function ItemSummary({ item }) {
           {item.name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {joinDetails(
-            getKindInfo(item).label,
-            !item.isDir && formatBytes(item.size),
-            formatDate(item.modifiedAt),
-          )}
+          {joinDetails(getKindInfo(item).label, formatItemSize(item), formatDate(item.modifiedAt))}
         </Text>
       </View>
     </View>

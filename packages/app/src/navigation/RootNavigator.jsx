@@ -2,6 +2,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useKeyHandler } from '../hooks/use-key-handler.js'
+import { DirectoryChooserScreen } from '../screens/DirectoryChooserScreen.jsx'
+import { ShareFormScreen } from '../screens/share-form/ShareFormScreen.jsx'
 import { colors } from '../theme.js'
 import { ImageViewerScreen } from '../viewers/image/ImageViewerScreen.jsx'
 import { PdfReaderScreen } from '../viewers/pdf/PdfReaderScreen.jsx'
@@ -36,6 +38,8 @@ export function RootNavigator({ onBrowseScreenChange }) {
     >
       <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ShareForm" component={ShareFormScreen} />
+        <Stack.Screen name="DirectoryChooser" component={DirectoryChooserScreen} />
         <Stack.Group screenOptions={VIEWER_OPTIONS}>
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
           <Stack.Screen

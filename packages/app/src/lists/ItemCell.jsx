@@ -1,0 +1,44 @@
+// The touch target of an item in a list: a press opens it, and a long press opens its menu.
+import { createContext, Fragment, useEffect, useRef } from 'react'
+import { Touchable } from '../components/Touchable.jsx'
+import { useItemMenu } from '../hooks/use-item-menu.js'
+import { useRequiredContext } from '../hooks/use-required-context.js'
+
+export const ItemListContext = createContext(null)
+ItemListContext.displayName = 'ItemListContext'
+
+/**
+ * @param {object} props
+ * @param {import('@pleat/core/records').Item} props.item
+ * @param {unknown[]} props.labelParts The start of the accessible name. Falsy parts are omitted.
+ * @param {boolean} [props.isDimmable] Whether the cell is dimmed while its file cannot be read.
+ */
+export function ItemCell({ item, labelParts, isDimmable = true, className, children, ...props }) {
+  const { openListedItem, focusTracker, offlineRootIds, highlightedItemId } =
+    useRequiredContext(ItemListContext)
+  const showItemMenu = useItemMenu()
+  const cellRef = useRef(null)
+  useEffect(() => focusTracker.registerCell(item.id, cellRef.current), [focusTracker, item.id])
+
+  const isDownloaded = item.downloadState === 'done'
+  const statusParts = [item.favorite && 'Favorite', isDownloaded && 'Downloaded']
+  const isOffline = offlineRootIds.includes(item.rootId)
+  const isDimmed = isDimmable && isOffline && !isDownloaded
+  const stateClasses = `${isDimmed ? 'opacity-50' : ''} ${item.id === highlightedItemId ? 'bg-accent/40' : ''}`
+
+  return (
+    <Touchable
+      ref={cellRef}
+      testID="item-cell"
+      label={[...labelParts, ...statusParts].filter(Boolean).join(', ')}
+      onPress={() => openListedItem(item)}
+      onLongPress={() => showItemMenu(item)}
+      onFocus={() => focusTracker.recordFocus(item.id)}
+      className={`${className} ${stateClasses}`}
+      {...props}
+    >
+      {/* The key remounts the content, which retries a thumbnail that failed while offline. */}
+      <Fragment key={isOffline}>{children}</Fragment>
+    </Touchable>
+  )
+}
