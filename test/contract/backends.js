@@ -1,7 +1,7 @@
 // The fixture tree of the ShareClient contract, served from memory, a local directory or Samba.
 import { randomBytes } from 'node:crypto'
 import fs from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 import { startSamba } from '../../dev/samba.js'
 import { createMemoryShare } from '../stand-ins/memory-share.js'
 import { createTemporaryDirectory } from '../support/temporary-directory.js'
@@ -23,6 +23,9 @@ export const SPECIAL_PATHS = [
   '/Names/cafe\u0301.jpg',
 ]
 
+/** Each of these directories contains one file with the directory's name. */
+export const ALBUM_PATHS = Array.from({ length: 64 }, (_, index) => `/Albums/${index}`)
+
 const FIXTURE_TREE = {
   '/notes.txt': 'hello',
   '/empty.txt': '',
@@ -33,6 +36,7 @@ const FIXTURE_TREE = {
   [DENIED_DIRECTORY]: null,
   [DENIED_FILE]: 'private',
   ...Object.fromEntries(SPECIAL_PATHS.map((path) => [path, path])),
+  ...Object.fromEntries(ALBUM_PATHS.map((path) => [`${path}/${basename(path)}`, ''])),
 }
 
 /**

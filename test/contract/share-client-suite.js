@@ -4,6 +4,7 @@ import fs from 'node:fs/promises'
 import { join, posix } from 'node:path'
 import { after, before, it } from 'node:test'
 import {
+  ALBUM_PATHS,
   DENIED_DIRECTORY,
   DENIED_FILE,
   SPECIAL_PATHS,
@@ -67,6 +68,7 @@ function defineMetadataTests(context) {
 
   it('lists the root without dot entries', async () => {
     const expected = [
+      'Albums',
       'Empty',
       'Films',
       'Names',
@@ -102,11 +104,9 @@ function defineMetadataTests(context) {
 
   it('matches concurrent listings to their directories', async () => {
     const { client } = context
-    const paths = Array.from({ length: client.ioLimits.maxConcurrentListings }, (_, index) =>
-      index % 2 === 0 ? '/Films' : '/Empty',
-    )
-    const expected = paths.map((path) => (path === '/Films' ? ['video.mkv'] : []))
-    assert.deepEqual(await Promise.all(paths.map((path) => listNames(client, path))), expected)
+    const actual = await Promise.all(ALBUM_PATHS.map((path) => listNames(client, path)))
+    const expected = ALBUM_PATHS.map((path) => [posix.basename(path)])
+    assert.deepEqual(actual, expected)
   })
 }
 

@@ -12,7 +12,7 @@ const IDLE_TIMEOUT_MS = 10_000
  * @param {() => Promise<import('./session/session.js').Session>} openExtraSession
  */
 export function createListingPool(primarySession, openExtraSession) {
-  const primarySlot = { session: primarySession, listingCount: 0 }
+  const primarySlot = { session: primarySession, activePaths: [] }
   let extraSlots = []
   let totalListingCount = 0
   let isConnecting = false
@@ -24,7 +24,7 @@ export function createListingPool(primarySession, openExtraSession) {
     isConnecting = true
     try {
       const session = await openExtraSession()
-      extraSlots.push({ session, listingCount: 0 })
+      extraSlots.push({ session, activePaths: [] })
     } catch (error) {
       connectError = error
     }
@@ -45,10 +45,16 @@ export function createListingPool(primarySession, openExtraSession) {
     for (const { session } of extraSlots.splice(0)) session.connection.close()
   }
 
-  function selectSlot() {
+  function selectSlot(path) {
     extraSlots = extraSlots.filter(({ session }) => !session.connection.isClosed())
-    const [leastBusySlot] = extraSlots.toSorted((a, b) => a.listingCount - b.listingCount)
-    return leastBusySlot ?? primarySlot
+    // Samba 4.17 can crash when several connections open the same directory at once.
+    const slotWithPath = [primarySlot, ...extraSlots].find((slot) =>
+      slot.activePaths.includes(path),
+    )
+    const [leastBusySlot] = extraSlots.toSorted(
+      (a, b) => a.activePaths.length - b.activePaths.length,
+    )
+    return slotWithPath ?? leastBusySlot ?? primarySlot
   }
 
   async function listOnPool(path) {
@@ -56,14 +62,14 @@ export function createListingPool(primarySession, openExtraSession) {
     // After any other connect error, such as a connection limit, the open sessions are enough.
     if (connectError?.code === 'auth') throw connectError
 
-    const slot = selectSlot()
-    slot.listingCount += 1
+    const slot = selectSlot(path)
+    slot.activePaths.push(path)
     totalListingCount += 1
     resizePool()
     try {
       return await listDirectory(slot.session, path)
     } finally {
-      slot.listingCount -= 1
+      slot.activePaths.splice(slot.activePaths.indexOf(path), 1)
       totalListingCount -= 1
       resizePool()
     }

@@ -61,17 +61,21 @@ export function openTransport({ host, port, timeoutMs }, { onFrame, onError }) {
 
   return {
     sendFrame(frame) {
-      const header = Buffer.alloc(FRAME_HEADER_BYTES)
-      header.writeUInt32BE(frame.length)
       // All frames of one tick are written with one system call.
       socket.cork()
-      socket.write(Buffer.concat([header, frame]))
+      socket.write(encodeFrame(frame))
       process.nextTick(() => socket.uncork())
       responseTimer ??= setTimeout(handleTimeout, timeoutMs)
     },
     clearResponseTimeout,
     close: () => socket.destroy(),
   }
+}
+
+export function encodeFrame(frame) {
+  const header = Buffer.alloc(FRAME_HEADER_BYTES)
+  header.writeUInt32BE(frame.length)
+  return Buffer.concat([header, frame])
 }
 
 /** Returns a function that takes TCP chunks and calls `onFrame` for each complete frame. */

@@ -1,32 +1,14 @@
 // Message signing and verification (MS-SMB2 3.1.4.1, 3.1.5.1).
-import { createCipheriv, createHmac, timingSafeEqual } from 'node:crypto'
+import { createHmac, timingSafeEqual } from 'node:crypto'
 import { createProtocolError } from '@pleat/core/smb-errors'
-import { HEADER_BYTES, HEADER_FLAG, SIGNATURE_OFFSET, parseHeader } from '../connection/header.js'
-import { UINT32, UINT64, defineStruct } from '../struct.js'
+import { HEADER_BYTES, SIGNATURE_OFFSET } from '../connection/header.js'
+import { DIALECT } from '../dialects.js'
 import { computeAesCmac } from './aes-cmac.js'
 
-/** In order of preference. */
-export const SIGNING_ALGORITHM = { AES_GMAC: 2, AES_CMAC: 1, HMAC_SHA256: 0 }
-
 const SIGNATURE_BYTES = HEADER_BYTES - SIGNATURE_OFFSET
-const GMAC_NONCE = defineStruct({ messageId: UINT64, senderFlags: UINT32 })
 
 function computeHmacSha256(key, message) {
   return createHmac('sha256', key).update(message).digest().subarray(0, SIGNATURE_BYTES)
-}
-
-function computeAesGmac(key, message) {
-  const { messageId, flags } = parseHeader(message)
-  const nonce = GMAC_NONCE.encode({ messageId, senderFlags: flags & HEADER_FLAG.RESPONSE })
-  const cipher = createCipheriv('aes-128-gcm', key, nonce).setAAD(message)
-  cipher.final()
-  return cipher.getAuthTag()
-}
-
-const MAC_FUNCTIONS = {
-  [SIGNING_ALGORITHM.AES_GMAC]: computeAesGmac,
-  [SIGNING_ALGORITHM.AES_CMAC]: computeAesCmac,
-  [SIGNING_ALGORITHM.HMAC_SHA256]: computeHmacSha256,
 }
 
 /**
@@ -36,10 +18,12 @@ const MAC_FUNCTIONS = {
  */
 
 /** @returns {Signer} */
-export function createSigner(algorithmId, key) {
+export function createSigner(dialect, key) {
+  const computeMac = dialect < DIALECT.SMB_3_0 ? computeHmacSha256 : computeAesCmac
+
   function signMessage(message) {
     message.fill(0, SIGNATURE_OFFSET, HEADER_BYTES)
-    message.set(MAC_FUNCTIONS[algorithmId](key, message), SIGNATURE_OFFSET)
+    message.set(computeMac(key, message), SIGNATURE_OFFSET)
   }
 
   function verifyMessage(message) {

@@ -1,11 +1,10 @@
-// NEGOTIATE (MS-SMB2 2.2.3, 2.2.4): selects the dialect, size limits and algorithms.
+// NEGOTIATE (MS-SMB2 2.2.3, 2.2.4): selects the dialect, size limits and cipher.
 import { randomBytes } from 'node:crypto'
 import { STATUS, createProtocolError, translateStatus } from '@pleat/core/smb-errors'
 import { BYTES_PER_CREDIT } from '../connection/credits.js'
 import { COMMAND, HEADER_BYTES } from '../connection/header.js'
 import { DIALECT } from '../dialects.js'
 import { CIPHER } from '../security/encryption.js'
-import { SIGNING_ALGORITHM } from '../security/signing.js'
 import {
   UINT16,
   UINT32,
@@ -20,7 +19,7 @@ import {
 export const SECURITY_MODE = { SIGNING_ENABLED: 0x1, SIGNING_REQUIRED: 0x2 }
 
 const CAPABILITY = { LARGE_MTU: 0x04, ENCRYPTION: 0x40 }
-const CONTEXT_TYPE = { PREAUTH_INTEGRITY: 1, ENCRYPTION: 2, SIGNING: 8 }
+const CONTEXT_TYPE = { PREAUTH_INTEGRITY: 1, ENCRYPTION: 2 }
 const HASH_ALGORITHM_SHA512 = 1
 const NO_CIPHER = 0
 const SALT_BYTES = 32
@@ -53,7 +52,7 @@ const NEGOTIATE_RESPONSE = defineStruct({
 })
 
 const CONTEXT_HEADER = defineStruct({ type: UINT16, length: UINT16, reserved: defineUnused(4) })
-const ALGORITHM_SELECTION = defineStruct({ count: UINT16, algorithmId: UINT16 })
+const CIPHER_SELECTION = defineStruct({ cipherCount: UINT16, cipherId: UINT16 })
 
 /**
  * @typedef {object} Negotiation
@@ -62,7 +61,6 @@ const ALGORITHM_SELECTION = defineStruct({ count: UINT16, algorithmId: UINT16 })
  * @property {boolean} isMultiCredit
  * @property {number} maxReadBytes
  * @property {number} maxQueryBytes
- * @property {number} signingAlgorithmId
  * @property {number} cipherId 0 if the connection cannot be encrypted.
  */
 
@@ -74,9 +72,9 @@ function encodeUint16Array(values) {
 
 const encodeContext = (type, data) => CONTEXT_HEADER.encode({ type, length: data.length }, data)
 
-function encodeAlgorithmContext(type, algorithms) {
-  const algorithmIds = Object.values(algorithms)
-  return encodeContext(type, encodeUint16Array([algorithmIds.length, ...algorithmIds]))
+function encodeEncryptionContext() {
+  const cipherIds = Object.values(CIPHER)
+  return encodeContext(CONTEXT_TYPE.ENCRYPTION, encodeUint16Array([cipherIds.length, ...cipherIds]))
 }
 
 function encodePreauthContext() {
@@ -89,11 +87,7 @@ function encodePreauthContext() {
 function encodeNegotiateBody() {
   const dialects = Object.values(DIALECT)
   const dialectList = encodeUint16Array(dialects)
-  const contexts = [
-    padTo8(encodePreauthContext()),
-    padTo8(encodeAlgorithmContext(CONTEXT_TYPE.ENCRYPTION, CIPHER)),
-    encodeAlgorithmContext(CONTEXT_TYPE.SIGNING, SIGNING_ALGORITHM),
-  ]
+  const contexts = [padTo8(encodePreauthContext()), encodeEncryptionContext()]
   const fields = {
     structureSize: 36,
     dialectCount: dialects.length,
@@ -130,27 +124,20 @@ export function parseNegotiateResponse({ status, message }) {
     isMultiCredit,
     maxReadBytes: Math.min(maxReadSize, maxPayloadBytes),
     maxQueryBytes: Math.min(maxTransactSize, maxPayloadBytes),
-    ...parseAlgorithms(message, fields),
+    cipherId: parseCipherId(message, fields),
   }
 }
 
-function parseAlgorithms(message, { dialect, capabilities, contextOffset, contextCount }) {
-  if (dialect < DIALECT.SMB_3_0) {
-    return { signingAlgorithmId: SIGNING_ALGORITHM.HMAC_SHA256, cipherId: NO_CIPHER }
-  }
+function parseCipherId(message, { dialect, capabilities, contextOffset, contextCount }) {
+  if (dialect < DIALECT.SMB_3_0) return NO_CIPHER
   if (dialect < DIALECT.SMB_3_1_1) {
-    const cipherId = capabilities & CAPABILITY.ENCRYPTION ? CIPHER.AES_128_CCM : NO_CIPHER
-    return { signingAlgorithmId: SIGNING_ALGORITHM.AES_CMAC, cipherId }
+    return capabilities & CAPABILITY.ENCRYPTION ? CIPHER.AES_128_CCM : NO_CIPHER
   }
 
-  const contexts = parseContexts(message, contextOffset, contextCount)
-  const getSelection = (type, defaultId) =>
-    contexts.has(type) ? ALGORITHM_SELECTION.decode(contexts.get(type)).algorithmId : defaultId
-  const signingAlgorithmId = getSelection(CONTEXT_TYPE.SIGNING, SIGNING_ALGORITHM.AES_CMAC)
-  const cipherId = getSelection(CONTEXT_TYPE.ENCRYPTION, NO_CIPHER)
-  assertOffered('signing algorithm', signingAlgorithmId, SIGNING_ALGORITHM)
+  const context = parseContexts(message, contextOffset, contextCount).get(CONTEXT_TYPE.ENCRYPTION)
+  const cipherId = context ? CIPHER_SELECTION.decode(context).cipherId : NO_CIPHER
   if (cipherId !== NO_CIPHER) assertOffered('cipher', cipherId, CIPHER)
-  return { signingAlgorithmId, cipherId }
+  return cipherId
 }
 
 function parseContexts(message, contextOffset, contextCount) {

@@ -86,7 +86,7 @@ export async function authenticateUser(connection, target, negotiation) {
     return { isGuest: true, isEncryptionRequired, signer: null, cipher: null }
   }
 
-  const { dialect, signingAlgorithmId, cipherId } = negotiation
+  const { dialect, cipherId } = negotiation
   const preauthHash = computePreauthHash([
     ...negotiation.messages,
     challenge.requestMessage,
@@ -94,7 +94,7 @@ export async function authenticateUser(connection, target, negotiation) {
     result.requestMessage,
   ])
   const keyMaterial = { dialect, sessionKey: ntlmResponse.sessionKey, preauthHash }
-  const signer = createSigner(signingAlgorithmId, deriveSigningKey(keyMaterial))
+  const signer = createSigner(dialect, deriveSigningKey(keyMaterial))
   // In SMB 3.1.1 this signature is mandatory, and covers the whole handshake through the hash.
   if (dialect === DIALECT.SMB_3_1_1 || result.flags & HEADER_FLAG.SIGNED) {
     signer.verifyMessage(result.message)
