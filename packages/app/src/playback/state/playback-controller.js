@@ -3,13 +3,17 @@ import { createAudioBackend } from './audio-backend.js'
 import { createClock } from './clock.js'
 import { createItemPlayer } from './item-player.js'
 import { createPlaybackStore, getRepeatMode, isPlayRequested } from './playback-store.js'
-import { createQueue, getAdjacentIndex, shuffleQueue, unshuffleQueue } from './queue.js'
+import {
+  createQueue,
+  getAdjacentIndex,
+  RESTART_THRESHOLD_MS,
+  shuffleQueue,
+  unshuffleQueue,
+} from './queue.js'
 import { createVideoBackend } from './video-backend.js'
 
 export const SEEK_STEP_MS = 10_000
 
-// Later than this in an item, Previous goes to its start instead of to the previous item.
-const RESTART_THRESHOLD_MS = 3000
 const NEXT_REPEAT_MODES = { off: 'all', all: 'one', one: 'off' }
 
 /**

@@ -11,6 +11,9 @@
  * @property {boolean} isShuffled
  */
 
+// Later than this in an item, Previous goes to its start instead of to the previous item.
+export const RESTART_THRESHOLD_MS = 3000
+
 /** @returns {Queue} */
 export const createQueue = (items, index) => ({
   items,
