@@ -1,5 +1,5 @@
 // The share form's fields. A failed test is shown below the last field that can have caused it.
-import { parseSmbAddress } from '@pleat/core/roots/smb-fields'
+import { parseSmbAddress } from '@pleat/core/roots/smb-address'
 import { useRef } from 'react'
 import { useController, useFormContext } from 'react-hook-form'
 import { ScrollView, View } from 'react-native'
