@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGES = [
   'iso-639-2',
   'music-metadata',
   'nativewind',
+  'p-queue',
+  'p-timeout',
   'pretty-bytes',
   'react-native',
   'standard-navigation',
