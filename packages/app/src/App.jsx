@@ -1,6 +1,7 @@
 // The root component, shared by the phone, desktop and dev entry points.
 import './global.css'
 import { StatusBar } from 'expo-status-bar'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -10,6 +11,8 @@ import { useStartup } from './hooks/use-startup.js'
 import { ItemMenuProvider } from './item-menu/ItemMenuProvider.jsx'
 import { RootNavigator } from './navigation/RootNavigator.jsx'
 import { PlatformProvider } from './PlatformProvider.jsx'
+import { PlaybackProvider } from './playback/PlaybackProvider.jsx'
+import { PlayerOverlay, PlayerUnderlay } from './playback/PlayerOverlay.jsx'
 import { PdfThumbnailRenderer } from './viewers/pdf/PdfThumbnailRenderer.jsx'
 
 /**
@@ -20,6 +23,7 @@ import { PdfThumbnailRenderer } from './viewers/pdf/PdfThumbnailRenderer.jsx'
  */
 export function App({ library: libraryPromise, players, device }) {
   const { library, queryClient, error } = useStartup(libraryPromise)
+  const [isBrowseScreen, setIsBrowseScreen] = useState(true)
 
   return (
     <GestureHandlerRootView>
@@ -41,7 +45,12 @@ export function App({ library: libraryPromise, players, device }) {
               queryClient={queryClient}
             >
               <ItemMenuProvider>
-                <RootNavigator />
+                <PlaybackProvider>
+                  <PlayerUnderlay>
+                    <RootNavigator onBrowseScreenChange={setIsBrowseScreen} />
+                  </PlayerUnderlay>
+                  <PlayerOverlay isBrowseScreen={isBrowseScreen} />
+                </PlaybackProvider>
                 <PdfThumbnailRenderer />
                 <ToastHost />
               </ItemMenuProvider>
