@@ -1,38 +1,19 @@
-// Runs Chromium as an app window, on a temporary profile.
+// Runs the Chromium process that displays the window.
 import { spawn } from 'node:child_process'
 import { addAbortListener, once } from 'node:events'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
+import { rm } from 'node:fs/promises'
 import { PleatError } from '@pleat/core/drivers'
+import { createProfileDirectory, getChromiumArgs } from './chromium-config.js'
 import { findProgram } from './programs.js'
 
-const CHROMIUM_FLAGS = [
-  '--window-size=1280,800',
-  '--no-first-run',
-  '--no-default-browser-check',
-  '--autoplay-policy=no-user-gesture-required',
-  // The profile stores no secrets, so Chromium must not prompt for the OS keyring.
-  '--password-store=basic',
-  '--use-mock-keychain',
-  '--disable-background-networking',
-  '--disable-breakpad',
-  '--disable-component-update',
-  '--disable-extensions',
-  '--disable-sync',
-  '--disable-features=MediaRouter,Translate',
-  // Several Chromium services ignore the flags above. These two make every other host unreachable.
-  '--no-proxy-server',
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-  // Chromium exits when this pipe closes, so it cannot outlive even a killed host.
-  '--remote-debugging-pipe',
-]
 const MAX_ERROR_OUTPUT_LENGTH = 4096
 
 function createExitError(errorOutput, exitStatus) {
   const createError = (message) => new PleatError('failed', message)
   if (errorOutput.includes('as root')) {
-    return createError('Chromium does not run as root. Start Pleat as an ordinary user.')
+    return createError(
+      'Chromium’s sandbox does not run as root. Use an ordinary user, or: npm start -- --no-sandbox',
+    )
   }
   if (/\$DISPLAY|Wayland display/.test(errorOutput)) {
     return createError('There is no display to open Pleat’s window on.')
@@ -66,7 +47,8 @@ function watchForLastPageClose({ commandPipe, eventPipe }, onLastPageClose) {
 }
 
 async function runChromium(executablePath, args, signal) {
-  const chromium = spawn(executablePath, args, {
+  // Chromium exits when its DevTools pipe closes, so it cannot outlive even a killed host.
+  const chromium = spawn(executablePath, [...args, '--remote-debugging-pipe'], {
     stdio: ['ignore', 'ignore', 'pipe', 'pipe', 'pipe'],
   })
   const [, , stderr, commandPipe, eventPipe] = chromium.stdio
@@ -96,10 +78,10 @@ export async function runAppWindow({ url, extraFlags, signal }) {
     throw new PleatError('missing-program', message)
   }
 
-  const profileDirectory = await mkdtemp(path.join(tmpdir(), 'pleat-profile-'))
-  const args = [`--app=${url}`, `--user-data-dir=${profileDirectory}`, ...CHROMIUM_FLAGS]
+  const profileDirectory = await createProfileDirectory()
+  const args = [...getChromiumArgs({ url, profileDirectory }), ...extraFlags]
   try {
-    await runChromium(executablePath, [...args, ...extraFlags], signal)
+    await runChromium(executablePath, args, signal)
   } finally {
     await rm(profileDirectory, { recursive: true, force: true, maxRetries: 5 })
   }

@@ -40,7 +40,7 @@ await runCommand(async ({ addCleanup, signal }) => {
     if (signal.aborted || server.isLaunchCodeUsed()) throw error
     console.error(error.message)
     console.log(
-      `Or open this single-use address in a browser on this computer: ${server.launchUrl}`,
+      `Pleat is running. This single-use address opens it in a browser on this computer: ${server.launchUrl}`,
     )
     console.log('Press Ctrl-C to quit.')
     await once(signal, 'abort')

@@ -10,6 +10,14 @@ import {
 import { startServices } from './services.js'
 import { sendSession } from './session-response.js'
 
+// Restricts the page to its own scripts and to loopback servers. pdf.js needs blob: and WebAssembly.
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'self' blob: data: http://127.0.0.1:* ws://127.0.0.1:*",
+  "script-src 'self' blob: 'wasm-unsafe-eval'",
+  "style-src 'self' 'unsafe-inline'",
+  "frame-ancestors 'none'",
+].join('; ')
+
 /**
  * @typedef {object} WindowServer
  * @property {string} launchUrl Other users can read it in the browser's command line, so it
@@ -50,6 +58,7 @@ export async function startWindowServer({ library, webDirectory }) {
     } else if (request.method === 'POST' && request.url === '/session') {
       handleSessionRequest(request, response)
     } else {
+      response.setHeader('content-security-policy', CONTENT_SECURITY_POLICY)
       serveFile(request, response, (error) => response.writeHead(error ? 500 : 404).end())
     }
   })
