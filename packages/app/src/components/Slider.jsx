@@ -17,6 +17,8 @@ import { colors, motion } from '../theme.js'
 const HEIGHT = 44
 const THUMB_SIZE = 16
 const HALO_SIZE = 36
+const FOCUS_RING_CLASSES =
+  'flex-1 rounded-full web:outline-2 web:outline-offset-2 web:outline-white web:[:focus-visible_&]:outline'
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /**
@@ -169,7 +171,7 @@ export function Slider({
       tabIndex={isEnabled ? 0 : -1}
       onKeyDown={handleKeyDown}
       onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
-      style={styles.container}
+      className="w-full web:outline-none"
     >
       {isDragging && renderTooltip && (
         <Animated.View style={[styles.tooltip, { width: tooltipWidth }, tooltipStyle]}>
@@ -182,7 +184,11 @@ export function Slider({
             <Animated.View style={[styles.fill, fillStyle]} />
           </Animated.View>
           <Animated.View style={[styles.halo, haloStyle]} />
-          {isEnabled && <Animated.View style={[styles.thumb, thumbStyle]} />}
+          {isEnabled && (
+            <Animated.View style={[styles.thumb, thumbStyle]}>
+              <View className={FOCUS_RING_CLASSES} />
+            </Animated.View>
+          )}
         </View>
       </GestureDetector>
     </View>
@@ -199,7 +205,6 @@ const createCircleStyle = (size) => ({
 })
 
 const styles = StyleSheet.create({
-  container: { width: '100%', borderRadius: 8 },
   touchArea: { height: HEIGHT, justifyContent: 'center', cursor: 'pointer' },
   track: { borderRadius: 3, overflow: 'hidden', backgroundColor: colors.track },
   fill: { flex: 1, backgroundColor: colors.accent },

@@ -1,6 +1,7 @@
 // The measurements of a browse screen: the window without the navigation bar and safe areas.
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useMiniPlayerInset } from '../playback/mini-player-layout.js'
 import { sizes } from '../theme.js'
 import { useBreakpoint } from './use-breakpoint.js'
 
@@ -23,5 +24,5 @@ export function usePageLayout() {
 /** The padding that keeps the end of a list clear of the mini player and the home indicator. */
 export function useBottomPadding() {
   const { bottom } = useSafeAreaInsets()
-  return END_SPACING + (useBreakpoint() === 'tabs' ? 0 : bottom)
+  return END_SPACING + useMiniPlayerInset() + (useBreakpoint() === 'tabs' ? 0 : bottom)
 }

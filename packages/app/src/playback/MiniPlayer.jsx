@@ -9,15 +9,14 @@ import { formatDuration, getTrackTitle, joinDetails } from '../format.js'
 import { useKeyHandler } from '../hooks/use-key-handler.js'
 import { getErrorTitle } from './controls/PlaybackError.jsx'
 import { PlayButton } from './controls/PlayButton.jsx'
+import { SINGLE_LINE_PROPS, TIME_PROPS } from './controls/text-props.js'
 import { usePlayback, usePlaybackClock, usePlaybackState } from './use-playback.js'
-
-// The bar's height is fixed, and holds two lines of text at up to this scale.
-const MAX_FONT_SCALE = 1.4
 
 /** @param {{ layout: import('./mini-player-layout.js').MiniPlayerLayout }} props */
 export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) {
   const { setExpanded, closePlayer, togglePlayback } = usePlayback()
   const isExpanded = usePlaybackState((state) => state.isExpanded)
+  const error = usePlaybackState((state) => state.error)
   const expandPlayer = () => setExpanded(true)
   useKeyHandler({ ' ': togglePlayback }, !isExpanded)
 
@@ -32,6 +31,7 @@ export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) 
       {!isFloating && <PositionBar className="h-0.5" />}
       <View className="flex-1 flex-row items-center pr-2">
         <Touchable
+          label={`${error ? getErrorTitle(error) : 'Now playing'}: ${getTrackTitle(item)}`}
           onPress={expandPlayer}
           className="flex-1 flex-row items-center gap-3 self-stretch rounded-2xl"
         >
@@ -44,10 +44,10 @@ export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) 
             />
           )}
           <View className={`flex-1 ${isFloating ? 'mr-3' : ''}`}>
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="label" {...SINGLE_LINE_PROPS}>
               {getTrackTitle(item)}
             </Text>
-            <DetailLine artist={item.tag?.artist} isFloating={isFloating} />
+            <DetailLine error={error} artist={item.tag?.artist} isFloating={isFloating} />
             {isFloating && <PositionBar className="mt-1.5 h-[3px] rounded-full" />}
           </View>
         </Touchable>
@@ -65,20 +65,13 @@ export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) 
   )
 }
 
-function DetailLine({ artist, isFloating }) {
-  const error = usePlaybackState((state) => state.error)
+function DetailLine({ error, artist, isFloating }) {
   const time = usePlaybackClock(({ positionMs, durationMs }) =>
     durationMs ? `${formatDuration(positionMs)} / ${formatDuration(durationMs)}` : null,
   )
   const detail = isFloating ? joinDetails(artist, time) : (artist ?? time)
   return (
-    <Text
-      variant="caption"
-      color={error ? 'caution' : 'soft'}
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles.time}
-    >
+    <Text variant="caption" color={error ? 'caution' : 'soft'} {...TIME_PROPS}>
       {error ? getErrorTitle(error) : detail}
     </Text>
   )
@@ -97,5 +90,4 @@ function PositionBar({ className }) {
 
 const styles = StyleSheet.create({
   floating: { boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 8px 32px rgba(0, 0, 0, 0.6)' },
-  time: { fontVariant: ['tabular-nums'] },
 })

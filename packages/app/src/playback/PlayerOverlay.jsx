@@ -1,6 +1,7 @@
 // The one player, mounted beside the navigator, which moves between its mini and full forms.
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useRoot } from '../hooks/queries.js'
 import { useLayoutSize } from '../hooks/use-layout-size.js'
 import { useLiveItem } from '../hooks/use-live-item.js'
 import { AudioPlayer } from './audio/AudioPlayer.jsx'
@@ -38,7 +39,7 @@ export function PlayerUnderlay({ children }) {
 }
 
 function Player({ item, size, isBrowseScreen }) {
-  const { setExpanded, setCovering } = usePlayback()
+  const { setExpanded, setCovering, closePlayer } = usePlayback()
   const isExpanded = usePlaybackState((state) => state.isExpanded)
   const miniLayout = useMiniPlayerLayout(size)
   const distance = miniLayout.frame.top
@@ -46,8 +47,12 @@ function Player({ item, size, isBrowseScreen }) {
   const isCovering = isExpanded && slide.restingAt === 'raised'
   const isMinimized = !isExpanded && slide.restingAt === 'lowered'
   const isVideo = item.kind === 'video'
+  const isItemRemoved = !useRoot(item.rootId) && item.downloadState !== 'done'
 
   useEffect(() => setCovering(isCovering), [isCovering, setCovering])
+  useEffect(() => {
+    if (isItemRemoved) closePlayer()
+  }, [closePlayer, isItemRemoved])
 
   return (
     <>

@@ -6,10 +6,9 @@ import { Thumbnail } from '../../components/Thumbnail.jsx'
 import { Touchable } from '../../components/Touchable.jsx'
 import { formatDuration, getTrackTitle } from '../../format.js'
 import { useTaggedItem } from '../../hooks/use-tagged-item.js'
+import { SINGLE_LINE_PROPS } from '../controls/text-props.js'
 
 export const QUEUE_ROW_HEIGHT = 56
-
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 }
 
 export function QueueRow({ item, isCurrent = false, onPress }) {
   const track = useTaggedItem(item)
@@ -25,18 +24,18 @@ export function QueueRow({ item, isCurrent = false, onPress }) {
     >
       <Thumbnail item={track} iconSize={18} className="h-10 w-10 rounded-md" />
       <View className="flex-1">
-        <Text variant="label" color={isCurrent ? 'violet' : 'ink'} {...TEXT_PROPS}>
+        <Text variant="label" color={isCurrent ? 'violet' : 'ink'} {...SINGLE_LINE_PROPS}>
           {title}
         </Text>
         {artist ? (
-          <Text variant="caption" color="soft" {...TEXT_PROPS}>
+          <Text variant="caption" color="soft" {...SINGLE_LINE_PROPS}>
             {artist}
           </Text>
         ) : null}
       </View>
       {isCurrent && <Icon name="volume-2" size={18} color="violet" />}
       {track.durationMs ? (
-        <Text variant="caption" color="soft" {...TEXT_PROPS}>
+        <Text variant="caption" color="soft" {...SINGLE_LINE_PROPS}>
           {formatDuration(track.durationMs)}
         </Text>
       ) : null}

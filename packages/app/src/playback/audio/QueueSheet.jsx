@@ -10,22 +10,29 @@ import { colors } from '../../theme.js'
 import { getNextItem } from '../state/playback-store.js'
 import { usePlaybackState } from '../use-playback.js'
 import { useSlide } from '../use-slide.js'
-import { QueueHeading, QueueList } from './QueueList.jsx'
+import { QueueHeading, UpNextHeading } from './QueueHeadings.jsx'
+import { QueueList } from './QueueList.jsx'
 import { QUEUE_ROW_HEIGHT, QueueRow } from './QueueRow.jsx'
 
 const HEADER_HEIGHT = 52
-const NEXT_TRACK_MARGIN = 8
+const BOTTOM_MARGIN = 8
 const TOP_MARGIN = 64
+const MIN_ROW_COUNT = 4
 
 /** Returns the lowered sheet's height above the bottom inset. */
 export const getQueuePeekHeight = (hasNextTrackRow) =>
-  HEADER_HEIGHT + (hasNextTrackRow ? QUEUE_ROW_HEIGHT + NEXT_TRACK_MARGIN : 0)
+  HEADER_HEIGHT + (hasNextTrackRow ? QUEUE_ROW_HEIGHT + BOTTOM_MARGIN : 0)
 
 export function QueueSheet({ windowHeight, hasNextTrackRow, isRaised, onChange }) {
   const insets = useSafeAreaInsets()
   const nextItem = usePlaybackState(getNextItem)
   const isNextTrackShown = hasNextTrackRow && nextItem !== undefined
-  const height = windowHeight - insets.top - TOP_MARGIN
+  const trackCount = usePlaybackState((state) => state.queue.items.length)
+  const listHeight = Math.max(MIN_ROW_COUNT, trackCount) * QUEUE_ROW_HEIGHT + BOTTOM_MARGIN
+  const height = Math.min(
+    HEADER_HEIGHT + listHeight + insets.bottom,
+    windowHeight - insets.top - TOP_MARGIN,
+  )
   const distance = height - insets.bottom - getQueuePeekHeight(isNextTrackShown)
   const { progress, restingAt, dragGesture } = useSlide({ isRaised, distance, onChange })
   const isLowered = !isRaised && restingAt === 'lowered'
@@ -59,7 +66,7 @@ export function QueueSheet({ windowHeight, hasNextTrackRow, isRaised, onChange }
             >
               <View className="h-1 w-9 self-center rounded-full bg-track" />
               <View className="flex-1 flex-row items-center">
-                <QueueHeading />
+                {isRaised ? <QueueHeading /> : <UpNextHeading />}
                 <Icon name={isRaised ? 'chevron-down' : 'chevron-up'} color="soft" />
               </View>
             </Touchable>
@@ -89,7 +96,7 @@ const styles = StyleSheet.create({
   },
   sheet: {
     width: '100%',
-    maxWidth: 560,
+    maxWidth: 720,
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
     backgroundColor: colors.bar,

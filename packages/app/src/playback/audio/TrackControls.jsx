@@ -11,9 +11,7 @@ import {
   ShuffleButton,
 } from '../controls/QueueButtons.jsx'
 import { SeekBar } from '../controls/SeekBar.jsx'
-
-// The player does not scroll, so larger text would push the buttons out of a short window.
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 }
+import { SINGLE_LINE_PROPS } from '../controls/text-props.js'
 
 export function TrackControls({ item, isCompact = false }) {
   const { artist, album, trackNo } = item.tag ?? {}
@@ -21,13 +19,13 @@ export function TrackControls({ item, isCompact = false }) {
     <View className={isCompact ? '' : 'gap-2'}>
       <View className="-mr-2.5 flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant={isCompact ? 'title' : 'display'} role="heading" {...TEXT_PROPS}>
+          <Text variant={isCompact ? 'title' : 'display'} role="heading" {...SINGLE_LINE_PROPS}>
             {getTrackTitle(item)}
           </Text>
-          <Text color="soft" {...TEXT_PROPS}>
+          <Text color="soft" {...SINGLE_LINE_PROPS}>
             {joinDetails(artist, album) || 'Unknown artist'}
           </Text>
-          <Text variant="caption" color="muted" className="mt-0.5" {...TEXT_PROPS}>
+          <Text variant="caption" color="muted" className="mt-0.5" {...SINGLE_LINE_PROPS}>
             {joinDetails(
               trackNo && `Track ${trackNo}`,
               getExtension(item.name),

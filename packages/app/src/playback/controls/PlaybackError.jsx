@@ -1,10 +1,12 @@
-// Says why playback stopped, and offers Retry or, for a file that cannot play, the next item.
-import { useEffect } from 'react'
+// Says why playback stopped, with the action that can continue it.
+import { useEffect, useState } from 'react'
 import { AccessibilityInfo, ScrollView, View } from 'react-native'
 import { Button } from '../../components/Button.jsx'
 import { Icon } from '../../components/Icon.jsx'
 import { Text } from '../../components/Text.jsx'
 import { isPermanentError } from '../../errors.js'
+import { useRoot } from '../../hooks/queries.js'
+import { ReauthorizeSheet } from '../../roots/ReauthorizeSheet.jsx'
 import { hasNextItem } from '../state/playback-store.js'
 import { usePlayback, usePlaybackState } from '../use-playback.js'
 
@@ -21,10 +23,21 @@ export const getErrorTitle = (error) => TITLES_BY_CODE[error.code] ?? 'Playback 
 export function PlaybackError({ error }) {
   const { retryItem, skipToNext, closePlayer } = usePlayback()
   const hasNext = usePlaybackState(hasNextItem)
+  const root = useRoot(usePlaybackState((state) => state.item?.rootId))
+  const isUnauthorized = root?.status === 'needs-sign-in'
+  const [isAuthorizing, setIsAuthorizing] = useState(false)
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(error.message), [error])
 
+  useEffect(() => {
+    if (isAuthorizing && !isUnauthorized) retryItem()
+  }, [isAuthorizing, isUnauthorized, retryItem])
+
   function getAction() {
+    if (isUnauthorized) {
+      const label = root.kind === 'smb' ? 'Sign in' : 'Allow access'
+      return { label, onPress: () => setIsAuthorizing(true) }
+    }
     if (!isPermanentError(error.code)) return { label: 'Retry', onPress: retryItem }
     if (hasNext) return { label: 'Play next', onPress: skipToNext }
     return { label: 'Close player', variant: 'outline', onPress: closePlayer }
@@ -49,6 +62,7 @@ export function PlaybackError({ error }) {
         </View>
       </ScrollView>
       <Button isCompact {...getAction()} />
+      {isAuthorizing && <ReauthorizeSheet root={root} onClose={() => setIsAuthorizing(false)} />}
     </View>
   )
 }

@@ -1,11 +1,12 @@
 // The seek bar, with the position and duration below it.
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { Slider } from '../../components/Slider.jsx'
 import { Text } from '../../components/Text.jsx'
 import { formatDuration } from '../../format.js'
 import { SEEK_STEP_MS } from '../state/playback-controller.js'
 import { usePlayback, usePlaybackClock, usePlaybackState } from '../use-playback.js'
 import { PREVIEW_WIDTH, SeekPreview } from '../video/SeekPreview.jsx'
+import { TIME_PROPS } from './text-props.js'
 
 const DRAG_STEP_MS = 100
 const TIME_TOOLTIP_WIDTH = 96
@@ -23,7 +24,7 @@ export function SeekBar({ onDrag }) {
         <SeekPreview previewUrl={previewUrl} positionMs={dragPositionMs} durationMs={durationMs} />
       )}
       <View className="rounded-lg bg-input px-2.5 py-0.5">
-        <Text variant="label" weight="semibold" numberOfLines={1} style={styles.time}>
+        <Text variant="label" weight="semibold" {...TIME_PROPS}>
           {formatDuration(dragPositionMs)}
         </Text>
       </View>
@@ -45,15 +46,13 @@ export function SeekBar({ onDrag }) {
         tooltipWidth={previewUrl ? PREVIEW_WIDTH : TIME_TOOLTIP_WIDTH}
       />
       <View aria-hidden className="pointer-events-none -mt-1.5 flex-row justify-between">
-        <Text variant="caption" weight="medium" style={styles.time}>
+        <Text variant="caption" weight="medium" {...TIME_PROPS}>
           {position}
         </Text>
-        <Text variant="caption" weight="medium" color="soft" style={styles.time}>
+        <Text variant="caption" weight="medium" color="soft" {...TIME_PROPS}>
           {duration ?? '–:––'}
         </Text>
       </View>
     </View>
   )
 }
-
-const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } })

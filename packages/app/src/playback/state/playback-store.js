@@ -57,3 +57,7 @@ export const getNextItem = (state) =>
   state.queue.items[getAdjacentIndex(state.queue, 1, getRepeatMode(state))]
 
 export const hasNextItem = (state) => getNextItem(state) !== undefined
+
+/** Returns "2 of 1,200". */
+export const formatQueuePosition = ({ queue }) =>
+  [queue.index + 1, queue.items.length].map((count) => count.toLocaleString('en-US')).join(' of ')

@@ -9,6 +9,8 @@ import {
   ShuffleButton,
 } from '../controls/QueueButtons.jsx'
 import { SeekBar } from '../controls/SeekBar.jsx'
+import { SINGLE_LINE_PROPS } from '../controls/text-props.js'
+import { formatQueuePosition } from '../state/playback-store.js'
 import { usePlaybackState } from '../use-playback.js'
 import { BarButtons } from './TransportButtons.jsx'
 
@@ -29,7 +31,7 @@ export function BottomBar({
   const middle = hasTransport ? <BarButtons /> : hasQueue && <QueuePosition />
 
   return (
-    <View role="group" aria-label="Bottom bar" className="px-2 pb-2 md:px-3">
+    <View role="group" aria-label="Bottom bar" className="px-2 pb-3 md:px-3">
       {hasQueueRow && (
         <SkipButtons>
           <QueuePosition />
@@ -67,7 +69,7 @@ export function BottomBar({
 
 function SkipButtons({ children }) {
   return (
-    <View className="flex-row items-center justify-center gap-1 sm:gap-3">
+    <View className="shrink flex-row items-center justify-center gap-1 sm:gap-3">
       <PreviousButton size={20} />
       {children}
       <NextButton size={20} />
@@ -76,10 +78,10 @@ function SkipButtons({ children }) {
 }
 
 function QueuePosition() {
-  const { index, items } = usePlaybackState((state) => state.queue)
+  const position = usePlaybackState(formatQueuePosition)
   return (
-    <Text variant="caption" weight="medium" color="soft" maxFontSizeMultiplier={1.2}>
-      {index + 1} of {items.length}
+    <Text variant="caption" weight="medium" color="soft" className="shrink" {...SINGLE_LINE_PROPS}>
+      {position}
     </Text>
   )
 }

@@ -8,8 +8,9 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '../../components/Icon.jsx'
 import { useDebouncedValue } from '../../hooks/use-debounced-value.js'
 
-export const PREVIEW_WIDTH = 160
-const PREVIEW_HEIGHT = 90
+const BORDER_WIDTH = 2
+export const PREVIEW_WIDTH = 160 + 2 * BORDER_WIDTH
+const PREVIEW_HEIGHT = 90 + 2 * BORDER_WIDTH
 const MAX_FRAME_COUNT = 300
 const MIN_FRAME_INTERVAL_MS = 1000
 const REST_TIMEOUT_MS = 120
@@ -45,8 +46,8 @@ export function SeekPreview({ previewUrl, positionMs, durationMs }) {
 
   return (
     <View
-      className="items-center justify-center overflow-hidden rounded-lg border-2 border-white bg-black"
-      style={{ width: PREVIEW_WIDTH, height: PREVIEW_HEIGHT }}
+      className="items-center justify-center overflow-hidden rounded-lg border-white bg-black"
+      style={{ width: PREVIEW_WIDTH, height: PREVIEW_HEIGHT, borderWidth: BORDER_WIDTH }}
     >
       {frameUri ? (
         <Image

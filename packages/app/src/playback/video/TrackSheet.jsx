@@ -34,11 +34,11 @@ export function TrackSheet({ onClose }) {
 function OptionGroup({ title, options, selectedId, emptyText, onSelect }) {
   return (
     <View className="border-t border-line pt-4">
-      <Text variant="caption" weight="semibold" color="muted" className="px-5 uppercase">
+      <Text variant="caption" weight="semibold" color="muted" className="px-5 pb-1 uppercase">
         {title}
       </Text>
       {options.length === 0 ? (
-        <Text variant="label" weight="regular" color="soft" className="px-5 pb-4 pt-2">
+        <Text variant="label" weight="regular" color="soft" className="px-5 pb-4 pt-1">
           {emptyText}
         </Text>
       ) : (

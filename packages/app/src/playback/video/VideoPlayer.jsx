@@ -26,6 +26,7 @@ import { usePlayerKeys } from '../controls/use-player-keys.js'
 import { isPlayRequested } from '../state/playback-store.js'
 import { usePlayback, usePlaybackState } from '../use-playback.js'
 import { BottomBar } from './BottomBar.jsx'
+import { Scrim } from './Scrim.jsx'
 import { SubtitleText } from './SubtitleText.jsx'
 import { TapSurface } from './TapSurface.jsx'
 import { TrackSheet } from './TrackSheet.jsx'
@@ -85,7 +86,8 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
           onToggleFullScreen={toggleFullScreen}
         />
         <Animated.View style={[styles.controls, !isVisible && styles.untouchable, controlsStyle]}>
-          <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]} {...groupProps}>
+          <View style={[sideInsets, { paddingTop: insets.top }]} {...groupProps}>
+            <Scrim edge="top" />
             <VideoHeader item={item} />
           </View>
           {error && (
@@ -95,10 +97,11 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
           )}
           {hasCenterButtons && !error && <CenterButtons {...groupProps} />}
           <View
-            style={[styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
+            style={[sideInsets, { paddingBottom: insets.bottom }]}
             onLayout={handleBottomBarLayout}
             {...groupProps}
           >
+            <Scrim edge="bottom" />
             <BottomBar
               hasTransport={!hasCenterButtons}
               isFullScreen={isFullScreen}
@@ -141,13 +144,9 @@ function useKeepAwake(isEnabled) {
   }, [device, isEnabled])
 }
 
-const SCRIM_COLOR = 'rgba(0, 0, 0, 0.68)'
-
 const styles = StyleSheet.create({
   player: { flex: 1 },
   controls: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
   dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.3)' },
-  // The shadow extends the scrim as a gradient.
-  bar: { backgroundColor: SCRIM_COLOR, boxShadow: `0 0 32px 32px ${SCRIM_COLOR}` },
 })

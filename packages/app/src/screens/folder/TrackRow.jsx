@@ -7,11 +7,12 @@ import { useTaggedItem } from '../../hooks/use-tagged-item.js'
 import { getKindInfo } from '../../kinds.js'
 import { ItemCell } from '../../lists/ItemCell.jsx'
 import { ItemMarks } from '../../lists/ItemMarks.jsx'
+import { useCurrentItemId } from '../../playback/use-playback.js'
 import { isTrack } from './view.js'
 
 export function TrackRow({ item: listedItem }) {
   const item = useTaggedItem(listedItem)
-  const isCurrent = false
+  const isCurrent = useCurrentItemId() === item.id
 
   const title = getTrackTitle(item)
   const subtitle = item.tag?.artist ?? formatBytes(item.size)
