@@ -1,7 +1,7 @@
 // Runs the ShareClient contract against the desktop's local driver, and tests its containment.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { chmodSync, symlinkSync } from 'node:fs'
+import { chmodSync, symlinkSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, it } from 'node:test'
 import { connect } from '../../packages/desktop/host/drivers/connect.js'
@@ -81,6 +81,17 @@ describe('local directory', () => {
   it('omits external, dangling and circular symlinks from a listing', async () => {
     const { client } = await openRoot({ external: '../root2', dangling: 'missing', loop: 'loop' })
     assert.deepEqual(await listNames(client, '/'), ['Album'])
+  })
+
+  const linuxOnly = { skip: process.platform !== 'linux' && 'Requires a Linux file system' }
+
+  it('reads a file with a Latin-1 name by its listed name', linuxOnly, async () => {
+    const directory = createTemporaryDirectory()
+    const latin1Name = Buffer.from('/café.jpg', 'latin1')
+    writeFileSync(Buffer.concat([Buffer.from(directory), latin1Name]), 'photo')
+    const client = await connect({ kind: 'local', localUri: directory })
+    const [name] = await listNames(client, '/')
+    assert.equal(await readText(client, `/${name}`), 'photo')
   })
 
   it('omits a FIFO from a listing', async () => {

@@ -6,6 +6,7 @@ import { basename, isAbsolute, join, relative, sep } from 'node:path'
 import { promisify } from 'node:util'
 import { PleatError } from '@pleat/core/drivers'
 import { MAX_DIRECTORY_ENTRIES, createLimitError } from '@pleat/core/limits'
+import { decodePath, encodePath } from './path-encoding.js'
 
 const IO_LIMITS = { maxReadBytes: 1024 * 1024, maxConcurrentReads: 4, maxConcurrentListings: 4 }
 // Reads share the thread pool with stat calls, so a listing queues only this many at a time.
@@ -20,6 +21,8 @@ const DENIED_CODES = ['EACCES', 'EPERM', 'EBUSY']
 // Uses half the CPU time of fs.promises.lstat, which matters in a large directory.
 const readStats = promisify(lstat)
 
+const getRealPath = async (path) => decodePath(await fs.realpath(encodePath(path), 'latin1'))
+
 const createNotFoundError = (cause) =>
   new PleatError('not-found', 'This file or folder is not on this computer.', { cause })
 
@@ -33,7 +36,7 @@ function translateError(cause) {
 }
 
 async function readEntry(name, realPath) {
-  const stats = await readStats(realPath, STAT_OPTIONS)
+  const stats = await readStats(encodePath(realPath), STAT_OPTIONS)
   const entry = {
     name,
     isDir: stats.isDirectory(),
@@ -49,7 +52,7 @@ async function readEntry(name, realPath) {
 
 async function readFileRange(realPath, offset, length) {
   const buffer = Buffer.alloc(length)
-  const handle = await fs.open(realPath)
+  const handle = await fs.open(encodePath(realPath))
   try {
     let totalBytes = 0
     while (totalBytes < length) {
@@ -71,8 +74,8 @@ async function readFileRange(realPath, offset, length) {
 export async function openLocalDirectory(directory) {
   let isClosed = false
   const rootPath = await runOperation(async () => {
-    const realPath = await fs.realpath(directory)
-    if (!(await fs.stat(realPath)).isDirectory()) throw createNotFoundError()
+    const realPath = await getRealPath(directory)
+    if (!(await readEntry('', realPath)).isDir) throw createNotFoundError()
     return realPath
   })
 
@@ -87,7 +90,7 @@ export async function openLocalDirectory(directory) {
   }
 
   async function resolvePath(path) {
-    const realPath = await fs.realpath(join(rootPath, path))
+    const realPath = await getRealPath(join(rootPath, path))
     const relativePath = relative(rootPath, realPath)
     const isOutsideRoot = relativePath.split(sep)[0] === '..' || isAbsolute(relativePath)
     if (isOutsideRoot) throw createNotFoundError()
@@ -98,10 +101,11 @@ export async function openLocalDirectory(directory) {
 
   /** Returns null for an entry that is not exposed, is inaccessible or was just deleted. */
   async function readChildEntry(parentPath, parentRealPath, dirent) {
+    const name = decodePath(dirent.name)
     try {
       return dirent.isSymbolicLink()
-        ? await statPath(`${parentPath}/${dirent.name}`)
-        : await readEntry(dirent.name, join(parentRealPath, dirent.name))
+        ? await statPath(`${parentPath}/${name}`)
+        : await readEntry(name, join(parentRealPath, name))
     } catch (error) {
       if (translateError(error).code === 'failed') throw error
       return null
@@ -110,10 +114,13 @@ export async function openLocalDirectory(directory) {
 
   async function listDirectory(path) {
     const realPath = await resolvePath(path)
-    const dirents = await fs.readdir(realPath, { withFileTypes: true })
+    const dirents = await fs.readdir(encodePath(realPath), {
+      withFileTypes: true,
+      encoding: 'latin1',
+    })
     if (dirents.length > MAX_DIRECTORY_ENTRIES) throw createLimitError('entries')
     // Without search permission every stat fails, and the directory would appear empty.
-    await fs.access(realPath, fs.constants.X_OK)
+    await fs.access(encodePath(realPath), fs.constants.X_OK)
 
     const entries = []
     for (let index = 0; index < dirents.length; index += STAT_BATCH_SIZE) {
