@@ -28,12 +28,22 @@ export function createFolders(services) {
     if (paths.length > 0) events.emit({ type: 'listings', rootId: root.id, paths })
   }
 
+  async function cacheListing(root, listing) {
+    try {
+      emitListingsChanged(root, await listingStore.saveListings(root.id, [listing]))
+    } catch (error) {
+      // With a full disk, a directory whose entries are already cached can still be opened.
+      const cached = await listingStore.loadListing(root.id, listing.path)
+      if (cached?.checksum !== listing.checksum) throw error
+    }
+  }
+
   /** Lists `path` and updates the cache, also if the caller has timed out in the meantime. */
   async function refreshListing(root, path) {
     try {
       const entries = await root.connection.list(parsePath(path), { priority: Priority.BROWSING })
       const listing = createListing(path, entries)
-      emitListingsChanged(root, await listingStore.saveListings(root.id, [listing]))
+      await cacheListing(root, listing)
       return listing
     } catch (error) {
       if (invalidatesListing(error) && !isRootOffline(root)) {
