@@ -2,6 +2,7 @@
 import fs from 'node:fs/promises'
 import path from 'node:path'
 import { PleatError } from '@pleat/core/drivers'
+import { readFileRange } from './read-file-range.js'
 
 export const createDiskFullError = (cause) =>
   new PleatError('disk-full', 'There is no space left on this computer’s disk.', { cause })
@@ -19,16 +20,6 @@ async function writeBytes(filePath, bytes, flag) {
   await fs.writeFile(filePath, bytes, { flag })
 }
 
-async function readBytes(filePath, offset, length) {
-  const handle = await fs.open(filePath)
-  try {
-    const { buffer, bytesRead } = await handle.read(Buffer.alloc(length), 0, length, offset)
-    return buffer.subarray(0, bytesRead)
-  } finally {
-    await handle.close()
-  }
-}
-
 /**
  * @param {string} dataDir
  * @returns {import('@pleat/core/drivers').Files}
@@ -41,7 +32,7 @@ export function createFiles(dataDir) {
     writeFile: (name, bytes) => writeBytes(resolvePath(name), bytes, 'w').catch(throwStorageError),
     appendFile: (name, bytes) => writeBytes(resolvePath(name), bytes, 'a').catch(throwStorageError),
     readRange: (name, offset, length) =>
-      readBytes(resolvePath(name), offset, length).catch(throwStorageError),
+      readFileRange(resolvePath(name), offset, length).catch(throwStorageError),
     removeFile: (name) => fs.rm(resolvePath(name), { force: true }).catch(throwStorageError),
     getFileSize: (name) =>
       fs.stat(resolvePath(name)).then(

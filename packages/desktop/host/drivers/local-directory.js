@@ -7,6 +7,7 @@ import { promisify } from 'node:util'
 import { PleatError } from '@pleat/core/drivers'
 import { MAX_DIRECTORY_ENTRIES, createLimitError } from '@pleat/core/limits'
 import { decodePath, encodePath } from './path-encoding.js'
+import { readFileRange } from './read-file-range.js'
 
 const IO_LIMITS = { maxReadBytes: 1024 * 1024, maxConcurrentReads: 4, maxConcurrentListings: 4 }
 // Reads share the thread pool with stat calls, so a listing queues only this many at a time.
@@ -48,23 +49,6 @@ async function readEntry(name, realPath) {
   if (!entry.isDir) throw createNotFoundError()
   // Some network and FUSE file systems report inode 0 for everything.
   return { ...entry, size: 0, inode: stats.ino === 0n ? undefined : `${stats.dev}:${stats.ino}` }
-}
-
-async function readFileRange(realPath, offset, length) {
-  const buffer = Buffer.alloc(length)
-  const handle = await fs.open(encodePath(realPath))
-  try {
-    let totalBytes = 0
-    while (totalBytes < length) {
-      const position = offset + totalBytes
-      const { bytesRead } = await handle.read(buffer, totalBytes, length - totalBytes, position)
-      if (bytesRead === 0) break
-      totalBytes += bytesRead
-    }
-    return buffer.subarray(0, totalBytes)
-  } finally {
-    await handle.close()
-  }
 }
 
 /**
@@ -135,7 +119,7 @@ export async function openLocalDirectory(directory) {
     const realPath = await resolvePath(path)
     const { isDir, size } = await readEntry(basename(path), realPath)
     if (isDir) throw createNotFoundError()
-    return readFileRange(realPath, offset, Math.max(Math.min(length, size - offset), 0))
+    return readFileRange(encodePath(realPath), offset, Math.max(Math.min(length, size - offset), 0))
   }
 
   return {
