@@ -149,7 +149,7 @@ export async function startSamba({
   }
 }
 
-async function findFreePort(host) {
+export async function findFreePort(host) {
   const server = createServer().listen(0, host)
   await once(server, 'listening')
   const { port } = server.address()
