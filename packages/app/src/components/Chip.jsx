@@ -10,7 +10,15 @@ const SELECTED_STYLES = {
   toggle: { classes: 'bg-accent/20', color: 'ink' },
 }
 
-export function Chip({ label, icon, isSelected, variant = 'choice', className = '', ...props }) {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  variant = 'choice',
+  isCompact = false,
+  className = '',
+  ...props
+}) {
   const { classes, color } = isSelected ? SELECTED_STYLES[variant] : UNSELECTED_STYLE
   const isToggledOn = variant === 'toggle' && isSelected
   return (
@@ -22,7 +30,7 @@ export function Chip({ label, icon, isSelected, variant = 'choice', className = 
       {...props}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-2 rounded-lg px-3 ${classes}`}
+        className={`min-h-9 flex-row items-center justify-center rounded-lg ${isCompact ? 'gap-1 px-1.5' : 'gap-2 px-3'} ${classes}`}
       >
         {icon && <Icon name={icon} size={16} color={isToggledOn ? 'violet' : color} />}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">

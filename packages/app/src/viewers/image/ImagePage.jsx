@@ -30,11 +30,12 @@ export function ImagePage(props) {
 function ImageContent({ item, viewport, isZoomed, onStateChange, onRetry, ...loadOptions }) {
   const library = useLibrary()
   const { imageUrl, openError } = useImageSource({ itemId: item.id, ...loadOptions })
-  const [aspectRatio, setAspectRatio] = useState(null)
+  const [pixelSize, setPixelSize] = useState(null)
   const [isDisplayed, setIsDisplayed] = useState(false)
   const [loadError, setLoadError] = useState(null)
+  const aspectRatio = pixelSize && pixelSize.width / pixelSize.height
   // A preloaded image remains viewable after its share has become unreachable.
-  const error = aspectRatio ? null : (openError ?? loadError)
+  const error = pixelSize ? null : (openError ?? loadError)
   const hasError = error !== null
 
   const reportState = useEffectEvent(onStateChange)
@@ -46,19 +47,24 @@ function ImageContent({ item, viewport, isZoomed, onStateChange, onRetry, ...loa
         <ActivityIndicator size="large" color={colors.violet} aria-label="Loading" />
       )}
       {!isDisplayed && <OptionalImage source={item.thumbnailUrl} />}
+      {isDisplayed && pixelSize && <Backdrop fittedSize={fitSize(aspectRatio, viewport)} />}
       {imageUrl && !error && (
         <Image
           {...IMAGE_PROPS}
           accessible
           accessibilityLabel={item.name}
           source={imageUrl}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onLoad={({ source }) => setPixelSize(source)}
           onDisplay={() => setIsDisplayed(true)}
           onError={() => resolveViewerError(library, item.id, DECODE_ERROR).then(setLoadError)}
         />
       )}
-      {isZoomed && aspectRatio && (
-        <DetailImage url={imageUrl} fittedSize={fitSize(aspectRatio, viewport)} />
+      {isZoomed && pixelSize && (
+        <DetailImage
+          url={imageUrl}
+          pixelSize={pixelSize}
+          fittedSize={fitSize(aspectRatio, viewport)}
+        />
       )}
       {error && (
         <View className="absolute inset-0 bg-black/80 web:*:touch-none">
@@ -67,6 +73,11 @@ function ImageContent({ item, viewport, isZoomed, onStateChange, onRetry, ...loa
       )}
     </View>
   )
+}
+
+/** Transparent areas are white, as in the thumbnail. The inset avoids a fringe around a photo. */
+function Backdrop({ fittedSize: { width, height } }) {
+  return <View className="absolute bg-white" style={{ width: width - 2, height: height - 2 }} />
 }
 
 /** An image whose failure is not an error for the user, because another layer replaces it. */
@@ -80,7 +91,10 @@ function OptionalImage(props) {
  * On a phone, expo-image downsamples to the size of its view, which blurs when zoomed. This layer
  * is laid out larger and scaled down, so it is decoded with more pixels, within a fixed limit.
  */
-function DetailImage({ url, fittedSize: { width, height } }) {
+function DetailImage({ url, pixelSize, fittedSize: { width, height } }) {
+  const isDownsampled = pixelSize.width >= Math.floor(width * PixelRatio.get()) - 1
+  if (!isDownsampled) return null
+
   const ratio = Math.sqrt(MAX_DETAIL_PIXELS / (width * height)) / PixelRatio.get()
   const style = {
     position: 'absolute',

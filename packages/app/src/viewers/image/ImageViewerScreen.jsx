@@ -54,7 +54,7 @@ export function ImageViewerScreen({ navigation, route }) {
   }
 
   // On a phone the bars overlay the image. A large window has room to fit the image between them.
-  const barClasses = `z-10 bg-black/60 ${isLarge ? '' : 'absolute inset-x-0'}`
+  const barClasses = `z-10 bg-black/75 ${isLarge ? '' : 'absolute inset-x-0'}`
 
   return (
     <View className="flex-1 overflow-hidden bg-black web:overflow-clip">

@@ -48,12 +48,12 @@ export function PdfFooter({
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
       {isNarrow ? (
         <View className="pb-2 pt-1">
-          <View className="flex-row items-center pl-5 pr-2">
+          <View className="flex-row items-center pl-4 pr-1">
             <View className="flex-1">{indicator}</View>
             {zoomControls}
           </View>
-          <View className="px-7">{slider}</View>
-          <View className="px-5">{children}</View>
+          <View className="px-6">{slider}</View>
+          <View className="px-4">{children}</View>
         </View>
       ) : (
         <View className="min-h-14 flex-row items-center gap-5 pl-6 pr-3">

@@ -4,7 +4,7 @@ import { Chip } from '../../components/Chip.jsx'
 import { useWindowClass } from '../../hooks/use-window-class.js'
 
 export function PdfLayoutChips({ layout, onChange }) {
-  const hasIcons = useWindowClass() === 'large'
+  const windowClass = useWindowClass()
   // "Cover alone" affects only spreads, so turning it on also turns those on.
   const isCoverAlone = layout.spread && layout.coverAlone
 
@@ -12,7 +12,8 @@ export function PdfLayoutChips({ layout, onChange }) {
     <Chip
       variant="toggle"
       label={label}
-      icon={hasIcons ? icon : undefined}
+      icon={windowClass === 'large' ? icon : undefined}
+      isCompact={windowClass === 'narrow'}
       isSelected={isSelected}
       className="grow"
       onPress={() => onChange(patch)}

@@ -1,8 +1,9 @@
 // The PDF Reader: the injected PDF view between a header and a page bar.
 import { StatusBar } from 'expo-status-bar'
 import { useRef, useState } from 'react'
-import { View } from 'react-native'
+import { View, useWindowDimensions } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import { IconButton } from '../../components/IconButton.jsx'
 import { StatusMessage } from '../../components/StatusMessage.jsx'
 import { usePlayers } from '../../hooks/platform.js'
 import { useFullScreen } from '../../hooks/use-full-screen.js'
@@ -37,6 +38,7 @@ export function PdfReaderScreen({ navigation, route }) {
 function PdfReader({ item, onBack, onRetry }) {
   const { Pdf } = usePlayers()
   const windowClass = useWindowClass()
+  const { width, height } = useWindowDimensions()
   const controlsRef = useRef(null)
   const [isImmersive, setIsImmersive] = useState(false)
   const session = usePdfSession(item.id)
@@ -54,8 +56,8 @@ function PdfReader({ item, onBack, onRetry }) {
   }
   usePagerKeys({ ...paging, controlsRef })
   useKeyHandler({ Escape: () => setIsImmersive(false) }, !hasControls)
-  // On a phone, the device's full-screen mode would rotate an upright page.
-  useFullScreen(isLarge && !hasControls, () => setIsImmersive(false))
+  // On a phone or tablet, full-screen mode also locks to landscape, which a reader must not force.
+  useFullScreen(!hasControls && isLarge && width > height, () => setIsImmersive(false))
 
   const handlePdfEvent = (event) => {
     if (event.type !== 'tap') session.handlePdfEvent(event)
@@ -85,6 +87,16 @@ function PdfReader({ item, onBack, onRetry }) {
             />
           )}
           {isOpen && isLarge && hasControls && <PagerArrows subject="page" {...paging} />}
+          {!hasControls && (
+            <IconButton
+              icon="minimize"
+              label="Exit full screen"
+              size={20}
+              color="soft"
+              className="absolute bottom-2 right-2 bg-bar/90"
+              onPress={() => setIsImmersive(false)}
+            />
+          )}
           {!isOpen && (
             <View className="absolute inset-0 bg-page">
               {error && <ViewerError item={item} error={error} onRetry={onRetry} />}

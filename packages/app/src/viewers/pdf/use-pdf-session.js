@@ -3,6 +3,7 @@ import { useEffect, useReducer } from 'react'
 import { useLibrary } from '../../hooks/platform.js'
 import { showErrorToast } from '../../toast.js'
 import { resolveViewerError } from '../viewer-errors.js'
+import { getSpreadIndex } from './spreads.js'
 
 const INITIAL_STATE = {
   source: null,
@@ -33,7 +34,10 @@ export function usePdfSession(itemId) {
   function setPage(nextPage) {
     if (nextPage === page) return
     updateState({ page: nextPage })
-    library.saveProgress(itemId, { page: nextPage, pageCount }).catch(showErrorToast)
+    // Core treats a document as finished only at its last page, which may be second in a spread.
+    const isLastSpread = getSpreadIndex(nextPage, layout) === getSpreadIndex(pageCount, layout)
+    const progress = { page: isLastSpread ? pageCount : nextPage, pageCount }
+    library.saveProgress(itemId, progress).catch(showErrorToast)
   }
 
   function updateLayout(patch) {
