@@ -12,7 +12,7 @@ import { ItemListContext } from './ItemCell.jsx'
 import { useArrowKeyFocus } from './use-arrow-key-focus.js'
 
 /** Rows extend this far into the page gutter, so that a highlighted row has padding. */
-const ROW_OUTSET = 12
+export const ROW_OUTSET = 12
 const DISABLED = { disabled: true }
 
 const getRowKey = (row) => row.key

@@ -7,6 +7,7 @@ import { FavoritesScreen } from '../screens/FavoritesScreen.jsx'
 import { FolderScreen } from '../screens/folder/FolderScreen.jsx'
 import { HistoryScreen } from '../screens/HistoryScreen.jsx'
 import { LibrariesScreen } from '../screens/libraries/LibrariesScreen.jsx'
+import { LicensesScreen } from '../screens/licenses/LicensesScreen.jsx'
 import { SearchScreen } from '../screens/search/SearchScreen.jsx'
 import { SettingsScreen } from '../screens/settings/SettingsScreen.jsx'
 import { getTabRouteName } from './actions.js'
@@ -39,6 +40,13 @@ export function TabNavigator() {
               <Stack.Screen name={name} component={component} options={{ title: name }} />
               <Stack.Screen name="Folder" component={FolderScreen} />
               <Stack.Screen name="Search" component={SearchScreen} options={{ title: 'Search' }} />
+              {name === 'Settings' && (
+                <Stack.Screen
+                  name="Licenses"
+                  component={LicensesScreen}
+                  options={{ title: 'License notices' }}
+                />
+              )}
             </Stack.Navigator>
           )}
         </Tab.Screen>

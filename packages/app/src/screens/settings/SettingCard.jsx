@@ -1,9 +1,11 @@
 // The parts that the cards of the Settings screen are built from.
 import { View } from 'react-native'
 import { Chip } from '../../components/Chip.jsx'
+import { Icon } from '../../components/Icon.jsx'
 import { IconTile } from '../../components/IconTile.jsx'
 import { SwitchRow } from '../../components/SwitchRow.jsx'
 import { Text } from '../../components/Text.jsx'
+import { Touchable } from '../../components/Touchable.jsx'
 
 export const CARD_CLASSES = 'rounded-2xl bg-card px-4 py-3'
 
@@ -28,6 +30,21 @@ export function SwitchCard({ value, onChange, ...headerProps }) {
     <SwitchRow label={headerProps.title} isOn={value} onChange={onChange} className={CARD_CLASSES}>
       <SettingHeader {...headerProps} />
     </SwitchRow>
+  )
+}
+
+export function LinkCard({ onPress, ...headerProps }) {
+  return (
+    <Touchable
+      label={headerProps.title}
+      onPress={onPress}
+      className={`${CARD_CLASSES} web:hover:bg-input`}
+    >
+      <SettingHeader
+        {...headerProps}
+        action={<Icon name="chevron-right" size={18} color="muted" />}
+      />
+    </Touchable>
   )
 }
 

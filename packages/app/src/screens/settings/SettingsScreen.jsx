@@ -9,10 +9,10 @@ import { useSettings } from '../../hooks/queries.js'
 import { useBottomPadding, usePageLayout } from '../../hooks/use-page-layout.js'
 import { showErrorToast } from '../../toast.js'
 import { FlattenCard } from './FlattenCard.jsx'
-import { SwitchCard } from './SettingCard.jsx'
+import { LinkCard, SwitchCard } from './SettingCard.jsx'
 import { ThumbnailCacheCard } from './ThumbnailCacheCard.jsx'
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const library = useLibrary()
   const { version } = useDevice()
   const settings = useSettings()
@@ -44,6 +44,12 @@ export function SettingsScreen() {
           {...bindSetting('showHidden')}
         />
         <ThumbnailCacheCard {...bindSetting('thumbCacheMaxMB')} />
+        <LinkCard
+          icon="file-text"
+          title="License notices"
+          description="Open-source software in Pleat"
+          onPress={() => navigation.navigate('Licenses')}
+        />
         <View className="mt-3">
           <Footnote icon={<Mark size={16} />}>Pleat {version} · No account, no tracking</Footnote>
         </View>
