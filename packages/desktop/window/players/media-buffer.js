@@ -3,6 +3,7 @@ import { TIMESTAMP_OFFSET_SECONDS } from '../../host/ffmpeg/protocol.js'
 import { waitForEvent } from './dom-events.js'
 
 const MAX_SECONDS_AHEAD = 20
+const MAX_SEEKABLE_SECONDS = 7 * 24 * 60 * 60
 // Playback stalls slightly before the end of a buffered range.
 const STALL_MARGIN_SECONDS = 0.5
 
@@ -20,6 +21,8 @@ export async function attachMediaBuffer(element, { mimeType, durationMs, signal 
     URL.revokeObjectURL(objectUrl),
   )
   mediaSource.duration = durationMs === null ? Infinity : durationMs / 1000
+  // With an infinite duration, only the buffered range is seekable by default.
+  if (durationMs === null) mediaSource.setLiveSeekableRange(0, MAX_SEEKABLE_SECONDS)
   const sourceBuffer = mediaSource.addSourceBuffer(mimeType)
   sourceBuffer.timestampOffset = -TIMESTAMP_OFFSET_SECONDS
 
@@ -52,6 +55,7 @@ export async function attachMediaBuffer(element, { mimeType, durationMs, signal 
 
   return {
     listRanges,
+    isEmpty: () => element.buffered.length === 0,
 
     async appendBytes(bytes, signal) {
       await waitUntilIdle(signal)

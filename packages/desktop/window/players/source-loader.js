@@ -11,6 +11,9 @@ import {
 } from './stream-plan.js'
 import { startTranscodedStream } from './transcoded-stream.js'
 
+// A SourceBuffer throws a DOMException once Chromium has rejected the stream.
+const isDecodeFailure = (error) => error.code === 'bad-file' || error instanceof DOMException
+
 const getTrackId = (stream) => (stream ? String(stream.index) : null)
 const findStream = (streams, trackId) => streams.find((stream) => getTrackId(stream) === trackId)
 const toTrack = (stream) => ({
@@ -122,9 +125,8 @@ export function startSourceLoader(options) {
       signal,
       openStream: (startMs, streamSignal) =>
         transcoder.streamMedia({ url, startMs, hasKeyframeIndex, ...tracks }, streamSignal),
-      onEmpty: () => (getPositionMs() > 0 ? onEnded() : handleRouteFailure()),
-      onError: (error) =>
-        error.code === 'bad-file' || element.error ? handleRouteFailure() : onError(error),
+      onEmpty: () => (route === 'encode' && getPositionMs() > 0 ? onEnded() : handleRouteFailure()),
+      onError: (error) => (isDecodeFailure(error) ? handleRouteFailure() : onError(error)),
     })
   }
 

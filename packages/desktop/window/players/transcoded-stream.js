@@ -2,6 +2,8 @@
 
 // A seek this far past the buffered range is served sooner by the running conversion.
 const SEEK_TOLERANCE_SECONDS = 1
+// Back-pressure needs a buffered range. Without one, the rest of the file would be read.
+const MAX_UNPLAYABLE_BYTES = 32 * 1024 * 1024
 
 /**
  * Streams from the element's current position until `signal` aborts.
@@ -11,7 +13,7 @@ const SEEK_TOLERANCE_SECONDS = 1
  * @param {Awaited<ReturnType<import('./media-buffer.js').attachMediaBuffer>>} options.buffer
  * @param {ReturnType<import('./cue-track.js').createCueTrack>} options.cueTrack
  * @param {(startMs: number, signal: AbortSignal) => AsyncIterable<object>} options.openStream
- * @param {() => void} options.onEmpty The file has no media at or after the current position.
+ * @param {() => void} options.onEmpty The stream has no playable media.
  * @param {(error: Error) => void} options.onError
  * @param {AbortSignal} options.signal
  */
@@ -24,18 +26,21 @@ export function startTranscodedStream(options) {
     cueTrack.clearCues()
     run.hasClearedBuffer = true
 
+    let unplayableBytes = 0
     for await (const packet of openStream(Math.floor(run.startSeconds * 1000), runSignal)) {
       runSignal.throwIfAborted()
       if (packet.type === 'cues') {
         cueTrack.addCues(packet.cues)
-      } else {
-        await buffer.appendBytes(packet.bytes, runSignal)
-        buffer.skipGap()
+        continue
       }
+      await buffer.appendBytes(packet.bytes, runSignal)
+      buffer.skipGap()
+      if (buffer.isEmpty()) unplayableBytes += packet.bytes.length
+      if (unplayableBytes > MAX_UNPLAYABLE_BYTES) break
     }
     runSignal.throwIfAborted()
-    if (buffer.listRanges().length > 0) buffer.endStream()
-    else onEmpty()
+    if (buffer.isEmpty()) onEmpty()
+    else buffer.endStream()
   }
 
   function startRun() {
