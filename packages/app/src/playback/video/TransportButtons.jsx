@@ -11,13 +11,12 @@ const STEP_SECONDS = SEEK_STEP_MS / 1000
 const DISC_CLASSES = 'h-16 w-16 bg-black/50 web:hover:bg-black/70'
 const BAR_CLASSES = 'h-12 w-12 web:hover:bg-white/10'
 
-export function CenterButtons(props) {
+export function CenterButtons() {
   return (
     <View
       role="group"
       aria-label="Center controls"
-      className="absolute top-1/2 -mt-10 flex-row items-center gap-8 self-center md:gap-14"
-      {...props}
+      className="flex-row items-center gap-8 md:gap-14"
     >
       <SeekButton direction={-1} className={DISC_CLASSES} />
       <PlayButton variant="overlay" />

@@ -3,12 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated'
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from '../../components/Text.jsx'
 import { useDevice } from '../../hooks/platform.js'
@@ -17,7 +12,6 @@ import { useFullScreen } from '../../hooks/use-full-screen.js'
 import { useItemLocation } from '../../hooks/use-item-location.js'
 import { useLayoutSize } from '../../hooks/use-layout-size.js'
 import { useWindowClass } from '../../hooks/use-window-class.js'
-import { motion } from '../../theme.js'
 import { showErrorToast } from '../../toast.js'
 import { LoadingIndicator } from '../controls/LoadingIndicator.jsx'
 import { PlaybackError } from '../controls/PlaybackError.jsx'
@@ -26,6 +20,7 @@ import { usePlayerKeys } from '../controls/use-player-keys.js'
 import { isPlayRequested } from '../state/playback-store.js'
 import { usePlayback, usePlaybackState } from '../use-playback.js'
 import { BottomBar } from './BottomBar.jsx'
+import { ControlGroup } from './ControlGroup.jsx'
 import { Scrim } from './Scrim.jsx'
 import { SubtitleText } from './SubtitleText.jsx'
 import { TapSurface } from './TapSurface.jsx'
@@ -59,58 +54,58 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
     onKeyHandled: showControls,
   })
 
-  const visibility = useDerivedValue(() =>
-    withTiming(isVisible ? 1 : 0, { duration: motion.normal }),
-  )
   const playerStyle = useAnimatedStyle(() => ({
     opacity: interpolate(expansion.get(), [0, 0.85, 1], [0, 0, 1]),
   }))
-  const controlsStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }))
 
-  function handlePointerMove({ nativeEvent }) {
+  function handlePointerEvent({ nativeEvent }) {
     if (nativeEvent.pointerType === 'mouse') showControls()
   }
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right }
-  // Each group of controls keeps them visible while it is in use.
-  const groupProps = { onTouchStart: showControls, onFocus: showControls }
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View style={[styles.player, playerStyle]} onPointerMove={handlePointerMove}>
+      <Animated.View
+        style={[styles.player, playerStyle]}
+        onPointerMove={handlePointerEvent}
+        onPointerDown={handlePointerEvent}
+      >
         {isShort && <StatusBar hidden style="light" />}
-        {hasCenterButtons && <Animated.View style={[styles.dimmer, controlsStyle]} />}
+        {hasCenterButtons && <ControlGroup controls={controls} style={styles.dimmer} />}
         <TapSurface
           areControlsHidden={!isVisible}
           onToggleControls={controls.toggleControls}
           onToggleFullScreen={toggleFullScreen}
         />
-        <Animated.View style={[styles.controls, !isVisible && styles.untouchable, controlsStyle]}>
-          <View style={[sideInsets, { paddingTop: insets.top }]} {...groupProps}>
-            <Scrim edge="top" />
-            <VideoHeader item={item} />
+        <ControlGroup controls={controls} style={[sideInsets, { paddingTop: insets.top }]}>
+          <Scrim edge="top" />
+          <VideoHeader item={item} />
+        </ControlGroup>
+        {error && (
+          <View className="z-10 flex-1 items-center justify-center px-5">
+            <PlaybackError error={error} />
           </View>
-          {error && (
-            <View className="z-10 flex-1 items-center justify-center px-5">
-              <PlaybackError error={error} />
-            </View>
-          )}
-          {hasCenterButtons && !error && <CenterButtons {...groupProps} />}
-          <View
-            style={[sideInsets, { paddingBottom: insets.bottom }]}
-            onLayout={handleBottomBarLayout}
-            {...groupProps}
-          >
-            <Scrim edge="bottom" />
-            <BottomBar
-              hasTransport={!hasCenterButtons}
-              isFullScreen={isFullScreen}
-              onSeekDrag={(positionMs) => setIsSeeking(positionMs !== null)}
-              onShowTracks={() => setIsTrackSheetOpen(true)}
-              onToggleFullScreen={toggleFullScreen}
-            />
-          </View>
-        </Animated.View>
+        )}
+        {hasCenterButtons && !error && (
+          <ControlGroup controls={controls} style={styles.center}>
+            <CenterButtons />
+          </ControlGroup>
+        )}
+        <ControlGroup
+          controls={controls}
+          style={[sideInsets, { paddingBottom: insets.bottom }]}
+          onLayout={handleBottomBarLayout}
+        >
+          <Scrim edge="bottom" />
+          <BottomBar
+            hasTransport={!hasCenterButtons}
+            isFullScreen={isFullScreen}
+            onSeekDrag={(positionMs) => setIsSeeking(positionMs !== null)}
+            onShowTracks={() => setIsTrackSheetOpen(true)}
+            onToggleFullScreen={toggleFullScreen}
+          />
+        </ControlGroup>
         {!isSeeking && (
           <SubtitleText minBottom={isVisible ? (bottomBarSize?.height ?? 0) : insets.bottom} />
         )}
@@ -145,8 +140,7 @@ function useKeepAwake(isEnabled) {
 }
 
 const styles = StyleSheet.create({
-  player: { flex: 1 },
-  controls: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
+  player: { flex: 1, justifyContent: 'space-between' },
+  center: { position: 'absolute', top: '50%', marginTop: -40, alignSelf: 'center' },
   dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.3)' },
 })
