@@ -26,6 +26,7 @@ const UNTRANSPILED_PACKAGES = [
 ]
 
 const createProject = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',

@@ -3,6 +3,9 @@
 const { withXcodeProject } = require('expo/config-plugins')
 const { url, revision, product } = require('../modules/smb/ios/amsmb2.json')
 
+const ALL_BUILD_ACTIONS = 2 ** 31 - 1
+const FRAMEWORKS_DESTINATION = 10
+
 /** Adds an object to project.pbxproj and returns a reference to it. */
 function addObject(project, comment, object) {
   const id = project.generateUuid()
@@ -10,6 +13,22 @@ function addObject(project, comment, object) {
   section[id] = object
   section[`${id}_comment`] = comment
   return { value: id, comment }
+}
+
+function addEmbedPhase(project, target) {
+  const phase = {
+    isa: 'PBXCopyFilesBuildPhase',
+    name: '"Embed Frameworks"',
+    buildActionMask: ALL_BUILD_ACTIONS,
+    dstPath: '""',
+    dstSubfolderSpec: FRAMEWORKS_DESTINATION,
+    files: [],
+    runOnlyForDeploymentPostprocessing: 0,
+  }
+  // Xcode reports a dependency cycle if this phase follows a script phase that reads Info.plist.
+  const linkPhaseIndex = target.buildPhases.findIndex(({ comment }) => comment === 'Frameworks')
+  target.buildPhases.splice(linkPhaseIndex + 1, 0, addObject(project, 'Embed Frameworks', phase))
+  return phase
 }
 
 function addPackage(project) {
@@ -36,13 +55,7 @@ function addPackage(project) {
   const linkPhase = project.pbxFrameworksBuildPhaseObj(targetId)
   linkPhase.files.push(addObject(project, `${product} in Frameworks`, buildFile))
 
-  const { buildPhase: embedPhase } = project.addBuildPhase(
-    [],
-    'PBXCopyFilesBuildPhase',
-    'Embed Frameworks',
-    targetId,
-    'frameworks',
-  )
+  const embedPhase = addEmbedPhase(project, target)
   const signedBuildFile = { ...buildFile, settings: { ATTRIBUTES: ['CodeSignOnCopy'] } }
   embedPhase.files.push(addObject(project, `${product} in Embed Frameworks`, signedBuildFile))
 }
