@@ -10,7 +10,7 @@ export async function addSampleRoots(library, shareFields) {
     await library.addRoot({
       kind: 'local',
       localUri: SAMPLE_LOCAL_DIRECTORY,
-      displayName: 'Sample folder',
+      displayName: 'Samples',
     })
   }
 

@@ -9,6 +9,7 @@ const hasUserMessage = (error) =>
 
 /**
  * Runs `command`, then its cleanups. `signal` aborts on Ctrl-C, and `command` must then settle.
+ * It also aborts once `command` has settled, which cancels any work that is still running.
  *
  * @param {(context: {
  *   addCleanup: import('./cleanup-stack.js').CleanupStack['addCleanup'],
@@ -27,6 +28,7 @@ export async function runCommand(command) {
     console.error(hasUserMessage(error) ? error.message : error)
     process.exitCode = 1
   } finally {
+    abortController.abort()
     await runCleanups()
   }
 }

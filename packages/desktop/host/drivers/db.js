@@ -1,6 +1,7 @@
 // The library's database, over SQLite.
 import { existsSync, writeFileSync } from 'node:fs'
 import { DatabaseSync } from '@photostructure/sqlite'
+import { PleatError } from '@pleat/core/drivers'
 import { LRUCache } from 'lru-cache'
 import { createDiskFullError } from './files.js'
 
@@ -15,14 +16,27 @@ function translateErrors(operation) {
   }
 }
 
+function openConnection(filePath) {
+  let db
+  try {
+    // SQLite would create a world-readable file. Its journals inherit the mode set here.
+    if (!existsSync(filePath)) writeFileSync(filePath, '', { mode: 0o600 })
+    db = new DatabaseSync(filePath)
+    // SQLite validates the file header on the first read.
+    db.exec('PRAGMA schema_version')
+    return db
+  } catch (cause) {
+    db?.close()
+    throw new PleatError('failed', `Pleat cannot open ${filePath}: ${cause.message}`, { cause })
+  }
+}
+
 /**
- * @param {string} file
+ * @param {string} filePath
  * @returns {import('@pleat/core/drivers').Database}
  */
-export function openDatabase(file) {
-  // SQLite would create a world-readable file. Its journals inherit the mode set here.
-  if (!existsSync(file)) writeFileSync(file, '', { mode: 0o600 })
-  const db = new DatabaseSync(file)
+export function openDatabase(filePath) {
+  const db = openConnection(filePath)
   const statements = new LRUCache({
     max: MAX_CACHED_STATEMENTS,
     memoMethod: (sql) => db.prepare(sql),
