@@ -3,6 +3,7 @@ import Pdf from '@pleat/app/pdf/PdfView.jsx'
 import { App } from '@pleat/app/src/App.jsx'
 import { registerRootComponent } from 'expo'
 import { createDevice } from './device.js'
+import { abortImageRequestsOnRemoval } from './image-requests.js'
 import { createMediaPlayers } from './players/index.js'
 import { connectRpc } from './rpc-client.js'
 import './window.css'
@@ -17,5 +18,6 @@ export async function startApp(sessionPromise) {
     listDirectories: async (path) => (await library).listDirectories(path),
   })
 
+  abortImageRequestsOnRemoval()
   registerRootComponent(() => <App library={library} players={players} device={device} />)
 }
