@@ -29,7 +29,7 @@ export function App({ library: libraryPromise, players, device }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <View className="flex-1 overflow-hidden bg-page web:[color-scheme:dark]">
+        <View className="flex-1 overflow-hidden bg-page">
           {error && (
             <StatusMessage
               icon="alert-circle"

@@ -9,7 +9,7 @@ export function getResumeProgress({ page, pageCount, positionMs, durationMs }) {
   if (page && pageCount) {
     return { fraction: page / pageCount, label: `Page ${page} of ${pageCount}` }
   }
-  if (positionMs && durationMs) {
+  if (positionMs && durationMs > positionMs) {
     const label = `${formatRoundedDuration(durationMs - positionMs)} left`
     return { fraction: positionMs / durationMs, label }
   }

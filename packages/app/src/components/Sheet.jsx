@@ -1,6 +1,14 @@
 // A modal panel: a bottom sheet in a narrow window, and a centered dialog in a wide one.
 import { useEffect } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,12 +22,9 @@ import { ToastHost } from './ToastHost.jsx'
 const ENTER_OFFSET = 48
 const DISMISS_DISTANCE = 80
 
-// These keys must not reach the screen below. Modal reports Escape through onRequestClose.
+// These keys must not reach the screen below.
 const BLOCKED_KEY_HANDLERS = Object.fromEntries(
-  ['Escape', ' ', 'ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'].map((key) => [
-    key,
-    () => true,
-  ]),
+  [' ', 'ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'].map((key) => [key, () => true]),
 )
 
 /**
@@ -41,7 +46,8 @@ export function Sheet({ isVisible = true, ...props }) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      // On the web this fires when Escape is released, even if that press opened the sheet.
+      onRequestClose={Platform.select({ native: props.onClose })}
     >
       <GestureHandlerRootView>
         <SheetPanel {...props} />
@@ -56,7 +62,7 @@ function SheetPanel({ title, header, onClose, children }) {
   const isDialog = useBreakpoint() !== 'tabs'
   const opacity = useSharedValue(0)
   const offsetY = useSharedValue(isDialog ? 0 : ENTER_OFFSET)
-  useKeyHandler(BLOCKED_KEY_HANDLERS)
+  useKeyHandler({ ...BLOCKED_KEY_HANDLERS, Escape: () => void onClose() })
 
   useEffect(() => {
     opacity.set(withTiming(1, { duration: motion.normal }))
@@ -87,7 +93,7 @@ function SheetPanel({ title, header, onClose, children }) {
       >
         <Animated.View style={[styles.panel, isDialog && styles.dialog, panelStyle]}>
           <View
-            className={`shrink overflow-hidden bg-bar web:[color-scheme:dark] ${isDialog ? 'rounded-2xl border border-line' : 'rounded-t-2xl'}`}
+            className={`shrink overflow-hidden bg-bar ${isDialog ? 'rounded-2xl border border-line' : 'rounded-t-2xl'}`}
             style={{ paddingBottom: isDialog ? 0 : insets.bottom }}
             onAccessibilityEscape={onClose}
           >

@@ -37,7 +37,7 @@ export function ToastHost() {
         name={toast.isError ? 'alert-circle' : 'check-circle'}
         color={toast.isError ? 'bad' : 'good'}
       />
-      <Text variant="label" className="flex-1 py-2">
+      <Text variant="label" className="min-w-0 flex-1 py-2">
         {toast.message}
       </Text>
       {toast.action && (

@@ -4,6 +4,19 @@ import { Pressable } from 'react-native'
 const FOCUS_CLASSES =
   'web:outline-2 web:-outline-offset-2 web:outline-violet web:focus-visible:outline'
 
+const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Show options' }]
+
+/** A mouse and a screen reader each have their own way to long-press. */
+const getLongPressProps = (onLongPress) => ({
+  onLongPress,
+  accessibilityActions: LONG_PRESS_ACTIONS,
+  onAccessibilityAction: onLongPress,
+  onContextMenu(event) {
+    event.preventDefault()
+    onLongPress(event)
+  },
+})
+
 export function Touchable({
   label,
   role = 'button',
@@ -12,11 +25,6 @@ export function Touchable({
   className = '',
   ...props
 }) {
-  const handleContextMenu = (event) => {
-    event.preventDefault()
-    onLongPress()
-  }
-
   // A browser activates only buttons with Space, but switches, radios and tabs need it too.
   const handleKeyDown = (event) => {
     if (event.key !== ' ' || isDisabled) return
@@ -30,8 +38,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onLongPress={onLongPress}
-      onContextMenu={onLongPress && handleContextMenu}
+      {...(onLongPress && getLongPressProps(onLongPress))}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
       className={`active:opacity-70 ${FOCUS_CLASSES} ${isDisabled ? 'opacity-50' : ''} ${className}`}
       {...props}

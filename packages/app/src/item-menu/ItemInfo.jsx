@@ -50,10 +50,10 @@ export function ItemInfo({ item }) {
     .filter(([, value]) => value)
     .map(([name, value]) => (
       <View key={name} className="flex-row gap-4 px-5 py-2.5">
-        <Text variant="label" weight="regular" color="muted" className="w-1/4">
+        <Text variant="label" weight="regular" color="muted" className="w-1/5">
           {name}
         </Text>
-        <Text selectable variant="label" weight="regular" className="flex-1">
+        <Text selectable variant="label" weight="regular" className="min-w-0 flex-1">
           {value}
         </Text>
       </View>

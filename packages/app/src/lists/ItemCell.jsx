@@ -26,12 +26,18 @@ export function ItemCell({ item, labelParts, isDimmable = true, className, child
   const isDimmed = isDimmable && isOffline && !isDownloaded
   const stateClasses = `${isDimmed ? 'opacity-50' : ''} ${item.id === highlightedItemId ? 'bg-accent/40' : ''}`
 
+  // The second click of a double click lands on a cell of the directory that the first one opened.
+  const handlePress = (event) => {
+    const isRepeatedClick = event?.detail > 1
+    if (!isRepeatedClick) openListedItem(item)
+  }
+
   return (
     <Touchable
       ref={cellRef}
       testID="item-cell"
       label={[...labelParts, ...statusParts].filter(Boolean).join(', ')}
-      onPress={() => openListedItem(item)}
+      onPress={handlePress}
       onLongPress={() => showItemMenu(item)}
       onFocus={() => focusTracker.recordFocus(item.id)}
       className={`${className} ${stateClasses}`}

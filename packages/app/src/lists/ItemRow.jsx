@@ -14,7 +14,7 @@ import { ItemMarks } from './ItemMarks.jsx'
  * @param {object} props
  * @param {import('@pleat/core/records').Item} props.item
  * @param {string} props.details
- * @param {boolean} [props.isLocation] Whether `details` is a path, whose end matters most.
+ * @param {boolean} [props.isLocation] Whether `details` is a path. It then follows a kind icon.
  * @param {string} [props.nameQuery] The text to highlight in the name.
  * @param {string} [props.detailsQuery] The text to highlight in `details`.
  * @param {string} [props.trailingText]
@@ -57,8 +57,7 @@ export function ItemRow({
             query={detailsQuery}
             variant="caption"
             color="muted"
-            numberOfLines={1}
-            ellipsizeMode={isLocation ? 'middle' : 'tail'}
+            numberOfLines={2}
             className="flex-1"
           />
         </View>

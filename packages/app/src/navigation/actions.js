@@ -20,7 +20,10 @@ function dispatchToFocusedTab(action) {
 
 /** @param {{ rootId: string, path: string, exact?: boolean, highlightedItemId?: string }} params */
 export function pushFolderScreen(params) {
-  dispatchToFocusedTab(StackActions.push('Folder', params))
+  // A second tap before the new screen covers the tile would add a second Back step.
+  const isAlreadyOpen =
+    JSON.stringify(navigationRef.getCurrentRoute().params) === JSON.stringify(params)
+  if (!isAlreadyOpen) dispatchToFocusedTab(StackActions.push('Folder', params))
 }
 
 export function pushSearchScreen() {

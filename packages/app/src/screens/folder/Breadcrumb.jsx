@@ -42,7 +42,7 @@ export function Breadcrumb({ view, gutter = NAME_PADDING }) {
 
 function Segment({ view, segment, isFirst }) {
   const isMerged = segment.length > 1
-  const pillClasses = `mr-1 px-1.5 ${isFirst ? '' : 'ml-1'}`
+  const pillClasses = `px-1.5 ${isFirst ? '' : 'ml-1'} ${segment === view.crumbs.at(-1) ? '' : 'mr-1'}`
   return (
     <View
       testID="breadcrumb-segment"

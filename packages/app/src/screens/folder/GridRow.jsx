@@ -54,7 +54,7 @@ function Tile({ item: listedItem, width }) {
         variant="caption"
         weight="medium"
         color={item.label ? 'violet' : 'ink'}
-        numberOfLines={1}
+        numberOfLines={item.kind === 'image' ? 1 : 2}
         className="mb-1 mt-1.5 md:mb-0"
       >
         {name}

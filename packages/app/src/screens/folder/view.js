@@ -33,12 +33,12 @@ export function createViewRows({ rootId, sections, pref: { viewMode } }, columnC
 const isWithin = (path, ancestorPath) =>
   ancestorPath === '/' || `${path}/`.startsWith(`${ancestorPath}/`)
 
-/** Returns the depth of the deepest listing that a section or a tile's label is built from. */
+/** Returns the depth of the deepest listing that fills a section or can extend a tile's label. */
 function getMaxDepth(view) {
   const sectionDepths = view.sections.map((section) => splitPath(section.path).length)
   const tileDepths = getViewItems(view)
     .filter((item) => item.isDir)
-    .map((item) => splitPath(`${item.parentPath}/${item.label ?? item.name}`).length)
+    .map((item) => splitPath(`${item.parentPath}/${item.label ?? item.name}`).length + 1)
   return [...sectionDepths, ...tileDepths].reduce((max, depth) => Math.max(max, depth), 0)
 }
 

@@ -107,7 +107,9 @@ function RemoveForm({ root, onClose }) {
     return <QueryStatus query={downloadsQuery} errorTitle="Couldn’t check its downloads" />
   }
 
-  const downloadCount = downloadsQuery.data.filter(({ item }) => item.rootId === root.id).length
+  const downloadCount = downloadsQuery.data.filter(
+    ({ item, state }) => item.rootId === root.id && state === 'done',
+  ).length
   const warning = `Pleat forgets its favorites, ratings and history. The files in the ${root.kind === 'smb' ? 'share' : 'folder'} are not touched.`
   const getRemoveProps = (keepDownloads) => ({
     isDisabled: isPending,

@@ -1,5 +1,5 @@
 // The files that match a query, with the match highlighted.
-import { splitPath } from '@pleat/core/paths'
+import { joinNames } from '@pleat/core/folders/flatten'
 import { SEARCH_RESULT_LIMIT } from '@pleat/core/search'
 import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
@@ -14,6 +14,7 @@ import { ItemList } from '../../lists/ItemList.jsx'
 import { ItemRow } from '../../lists/ItemRow.jsx'
 import { ListHeading } from '../../lists/ListHeading.jsx'
 import { createItemRow } from '../../lists/rows.js'
+import { formatResultLocation, splitPathQuery } from './result-location.js'
 
 function getNoMatchHint({ isIndexing, includePaths }) {
   if (isIndexing) return 'Pleat is still indexing. Matches appear here as it finds them.'
@@ -74,13 +75,14 @@ export function SearchResults({ query, includePaths, rootId }) {
 
 function ResultRow({ item, query, includePaths }) {
   const root = useRoot(item.rootId)
+  const queryNames = includePaths ? splitPathQuery(query) : []
   return (
     <ItemRow
       item={item}
-      details={[root?.displayName, ...splitPath(item.parentPath)].join(' / ')}
+      details={formatResultLocation(root?.displayName, item.parentPath, queryNames)}
       isLocation
       nameQuery={query}
-      detailsQuery={includePaths ? splitPath(query).join(' / ') : undefined}
+      detailsQuery={joinNames(queryNames)}
     />
   )
 }
