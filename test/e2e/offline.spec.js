@@ -1,0 +1,98 @@
+// Downloads, and browsing a share that is unreachable.
+import { randomBytes } from 'node:crypto'
+import { startRelay } from '../support/relay.js'
+import { getButton, getEntry, getVisibleText, openEntries, openMenu, openTab } from './browse.js'
+import { createTemporaryDirectory, expect, readSamplePhoto, test as baseTest } from './fixtures.js'
+
+const PADDING_BYTES = 20_000_000
+
+// Decoders ignore the bytes after the end of a JPEG.
+const largePhoto = Buffer.concat([readSamplePhoto('peak'), randomBytes(PADDING_BYTES)])
+
+const test = baseTest.extend({
+  /** The network between the library and its one share, "media". */
+  relay: async ({ library, startShare }, use) => {
+    const directory = createTemporaryDirectory({
+      'bay.jpg': readSamplePhoto('bay'),
+      'peak.jpg': largePhoto,
+    })
+    const samba = await startShare({ directory })
+    const relay = await startRelay({ port: samba.port })
+    await library.addRoot({ ...samba.fields, port: relay.port })
+    await use(relay)
+    await relay.stop()
+  },
+})
+
+test('Acceptance 8: a download resumes from 40% after a network loss, and opens offline', async ({
+  page,
+  library,
+  relay,
+}) => {
+  // Generating the thumbnail reads the whole file, so that has to finish before bytes are counted.
+  const [photo] = await library.search({ query: 'peak.jpg' })
+  await fetch(photo.thumbnailUrl)
+  await openTab(page, 'Downloads')
+  const networkLoss = relay.dropAfterBytes(largePhoto.length * 0.42, { isOffline: true })
+  await library.startDownload(photo.id)
+  await networkLoss
+  await expect(getEntry(page, 'peak.jpg')).toContainText(/Network lost at (3[5-9]|4[0-2])%/)
+
+  relay.setOffline(false)
+  relay.resetCounters()
+  await getButton(page, 'Resume peak.jpg').click()
+  await expect(page.getByRole('heading', { name: 'On this device' })).toBeVisible()
+  expect(relay.downstreamBytes).toBeLessThan(largePhoto.length * 0.7)
+
+  relay.setOffline(true)
+  const imageResponse = page.waitForResponse(
+    (response) => response.headers()['content-length'] === String(largePhoto.length),
+  )
+  await openEntries(page, 'peak.jpg')
+  expect(await (await imageResponse).finished()).toBeNull()
+})
+
+test('a finished download can be deleted while offline', async ({ page, library, relay }) => {
+  const [photo] = await library.search({ query: 'bay.jpg' })
+  await library.startDownload(photo.id)
+  await openTab(page, 'Downloads')
+  await expect(page.getByRole('heading', { name: 'On this device' })).toBeVisible()
+  relay.setOffline(true)
+
+  await getButton(page, 'Delete bay.jpg').click()
+  await getButton(page, 'Delete download').click()
+
+  await expect(getVisibleText(page, 'No downloads')).toBeVisible()
+})
+
+test('an unreachable share dims its cached listing, except for downloads', async ({
+  page,
+  relay,
+}) => {
+  await openEntries(page, 'media')
+  await getButton(await openMenu(page, 'bay.jpg'), 'Download').click()
+  await expect(getEntry(page, 'bay.jpg')).toHaveAccessibleName('bay.jpg, Downloaded')
+  await getButton(page, 'Dismiss').click()
+  await getButton(page, 'Back').click()
+
+  relay.setOffline(true)
+  await openEntries(page, 'media')
+
+  await expect(page.getByRole('alert')).toContainText('Share unreachable')
+  await expect(getEntry(page, 'peak.jpg')).toHaveCSS('opacity', '0.5')
+  await expect(getEntry(page, 'bay.jpg')).toHaveCSS('opacity', '1')
+})
+
+test('Retry clears the banner once the share is back', async ({ page, library, startShare }) => {
+  const samba = await startShare({ directory: createTemporaryDirectory({ 'notes.txt': '' }) })
+  await library.addRoot(samba.fields)
+  await samba.kill()
+  await openEntries(page, 'media')
+  await expect(getButton(page, 'Retry')).toHaveAttribute('aria-busy', 'false')
+
+  await samba.restart()
+  await getButton(page, 'Retry').click()
+
+  await expect(page.getByRole('alert')).toBeHidden()
+  await expect(getEntry(page, 'notes.txt')).toHaveCSS('opacity', '1')
+})
