@@ -131,6 +131,10 @@ export function writeAudio(outputPath, options = {}) {
   })
 }
 
+/** An HLS playlist whose only segment is `segmentUrl`. */
+export const formatHlsPlaylist = (segmentUrl) =>
+  `#EXTM3U\n#EXT-X-TARGETDURATION:5\n#EXTINF:5,\n${segmentUrl}\n#EXT-X-ENDLIST\n`
+
 /** The quadrants of a generated image: top left, top right, bottom left, bottom right. */
 export const QUADRANT_COLORS = ['#ff0000', '#00ff00', '#0000ff', '#ffff00']
 

@@ -4,6 +4,10 @@ import createMediaInfo from 'mediainfo.js'
 import { createBadFileError } from './runner.js'
 import { createReadError, fetchRange } from './source-relay.js'
 
+// The window appends "video" or "audio", which names such as "MPEG Audio" would repeat.
+const formatCodecName = ({ Format: format = 'unknown' }) =>
+  format === 'AVC' ? 'H.264' : format.replace(/^(MPEG\S*) .*/, '$1')
+
 async function readTracks(url, signal) {
   const mediaInfo = await createMediaInfo()
   try {
@@ -30,7 +34,7 @@ export async function identifyCodecs(url, signal) {
   function describeFirstTrack(type) {
     const index = tracks.findIndex((track) => track['@type'] === type)
     if (index === -1) return null
-    const codecName = tracks[index].Format ?? tracks[index].CodecID
+    const codecName = formatCodecName(tracks[index])
     return { index, codecName, mimeCodec: null, title: null, language: null, isDefault: true }
   }
 

@@ -1,8 +1,6 @@
 // The audio engine: a queue on top of one media player.
+import { RESTART_THRESHOLD_MS } from '@pleat/app/src/playback/state/queue.js'
 import { createMediaPlayer } from './media-player.js'
-
-// After this position, the system's "previous" command restarts the track.
-const RESTART_THRESHOLD_SECONDS = 3
 
 /** @returns {import('@pleat/app/src/platform-interfaces.js').AudioEngine} */
 export function createAudioEngine(transcoder) {
@@ -45,7 +43,8 @@ export function createAudioEngine(transcoder) {
 
   function skipToPrevious() {
     const previousIndex = getAdjacentIndex(-1)
-    if (previousIndex === null || element.currentTime > RESTART_THRESHOLD_SECONDS) player.seekTo(0)
+    const isPastThreshold = element.currentTime * 1000 > RESTART_THRESHOLD_MS
+    if (previousIndex === null || isPastThreshold) player.seekTo(0)
     else loadTrack(previousIndex)
   }
 
