@@ -24,7 +24,7 @@ export function Button({
   ...props
 }) {
   const { classes, color } = VARIANTS[variant]
-  const sizeClasses = isCompact ? 'min-h-11 px-3.5' : 'min-h-12 px-5'
+  const sizeClasses = isCompact ? 'min-h-11 min-w-[68px] px-3' : 'min-h-12 px-5'
   return (
     <Touchable
       label={label}

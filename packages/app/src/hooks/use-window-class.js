@@ -1,4 +1,4 @@
-// Classifies the window for the viewers and players, whose layout also depends on its height.
+// Classifies the window for layouts that also depend on its height.
 import { useWindowDimensions } from 'react-native'
 import { breakpoints } from '../theme.js'
 

@@ -43,7 +43,7 @@ export function ItemInfo({ item }) {
     ...(item.isDir ? getDirectoryProperties(item) : getFileProperties(item)),
     Modified: `${formatDate(item.modifiedAt)} at ${formatTime(item.modifiedAt)}`,
     Library: root ? joinDetails(root.displayName, formatRootAddress(root, device)) : 'Removed',
-    Path: item.path,
+    Folder: item.parentPath,
   }
 
   return Object.entries(properties)

@@ -53,7 +53,7 @@ export function DownloadCard({ download, onDelete }) {
           isDimmable={false}
           className="flex-1 flex-row items-center gap-3 rounded-xl py-3 pl-3"
         >
-          <Thumbnail item={item} className="h-11 w-[72px] rounded-lg" />
+          <Thumbnail item={item} className="h-11 w-14 rounded-lg min-[384px]:w-[72px]" />
           <View className="flex-1 gap-0.5">
             <Text variant="label" numberOfLines={1}>
               {item.name}

@@ -47,7 +47,7 @@ export function AlbumHeader({ view, title }) {
       <Thumbnail
         item={tracks[0]}
         iconSize={36}
-        className="aspect-square w-[34%] max-w-40 rounded-xl"
+        className="aspect-square w-[30%] max-w-40 rounded-xl min-[384px]:w-[34%]"
       />
       <View className="flex-1">
         <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>

@@ -1,4 +1,4 @@
-// The title, breadcrumb and view controls: three rows on a narrow page, and one on a wide page.
+// The title, breadcrumb and view controls: three rows, or one on a wide or short page.
 import { useMemo } from 'react'
 import { View } from 'react-native'
 import { BackButton } from '../../components/BackButton.jsx'
@@ -13,13 +13,15 @@ import { TAG_SORT_KEYS } from './use-view-tags.js'
 import { formatItemCount, getViewItems, isTrack } from './view.js'
 import { ViewModeSwitcher } from './ViewModeSwitcher.jsx'
 
-const SINGLE_ROW_MIN_WIDTH = 600
+const SINGLE_ROW_MIN_WIDTH = 880
 const FILE_SORT_KEYS = ['name', 'date', 'size']
 
 /** `view` is null while the directory is loading or has failed to open. */
 export function FolderHeader({ title, view, banner, onPrefChange, onRefresh }) {
   const { width, gutter } = usePageLayout()
-  const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH
+  const windowClass = useWindowClass()
+  const isShort = windowClass === 'short'
+  const isSingleRow = isShort || width >= SINGLE_ROW_MIN_WIDTH
   const padding = { paddingHorizontal: gutter }
 
   return (
@@ -28,23 +30,26 @@ export function FolderHeader({ title, view, banner, onPrefChange, onRefresh }) {
         <BackButton />
         {view && isSingleRow ? (
           <>
-            <View className="mr-4 flex-1">
+            <View className="mr-2 flex-1">
               <Breadcrumb view={view} />
             </View>
-            <ViewToolbar view={view} onPrefChange={onPrefChange} />
-            <IconButton
-              icon="rotate-cw"
-              label="Refresh"
-              size={18}
-              color="soft"
-              className="ml-1"
-              onPress={onRefresh}
-            />
+            <ViewToolbar view={view} hasSummary={!isShort} onPrefChange={onPrefChange} />
           </>
         ) : (
           <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
             {title}
           </Text>
+        )}
+        {/* A mouse cannot pull to refresh. */}
+        {windowClass === 'large' && (
+          <IconButton
+            icon="rotate-cw"
+            label="Refresh"
+            size={18}
+            color="soft"
+            className="ml-1"
+            onPress={onRefresh}
+          />
         )}
         <SearchButton />
       </View>
@@ -61,7 +66,7 @@ export function FolderHeader({ title, view, banner, onPrefChange, onRefresh }) {
   )
 }
 
-function ViewToolbar({ view, gutter, onPrefChange }) {
+function ViewToolbar({ view, gutter, hasSummary = true, onPrefChange }) {
   const { viewMode, sortKey, sortDir } = view.pref
   const { summary, hasTracks } = useMemo(() => {
     const items = getViewItems(view)
@@ -69,7 +74,7 @@ function ViewToolbar({ view, gutter, onPrefChange }) {
   }, [view])
 
   return (
-    <ListToolbar summary={summary} paddingHorizontal={gutter}>
+    <ListToolbar summary={hasSummary && summary} paddingHorizontal={gutter}>
       <SortButton
         sortKeys={
           hasTracks || TAG_SORT_KEYS.includes(sortKey)

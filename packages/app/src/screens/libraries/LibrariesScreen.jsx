@@ -26,7 +26,10 @@ import { RootSheet } from './RootSheet.jsx'
 export function LibrariesScreen({ navigation }) {
   const library = useLibrary()
   const roots = useRoots()
-  const hasSidebar = useBreakpoint() === 'sidebar'
+  const breakpoint = useBreakpoint()
+  const hasSidebar = breakpoint === 'sidebar'
+  // The rail and the sidebar show the logo themselves.
+  const hasLogo = breakpoint === 'tabs'
   const { columnPadding } = usePageLayout()
   const paddingBottom = useBottomPadding()
   const pickDirectory = useDirectoryPicker()
@@ -69,8 +72,8 @@ export function LibrariesScreen({ navigation }) {
   return (
     <BrowseScreen>
       <TabHeader
-        title={hasSidebar ? 'Libraries' : 'Pleat'}
-        leading={!hasSidebar && <Mark size={28} />}
+        title={hasLogo ? 'Pleat' : 'Libraries'}
+        leading={hasLogo && <Mark size={28} />}
         action={roots.length > 0 && addButton}
       />
       <ScrollView
@@ -82,13 +85,17 @@ export function LibrariesScreen({ navigation }) {
           paddingBottom,
         }}
       >
-        {!hasSidebar && <SearchEntry />}
+        {!hasSidebar && (
+          <View className="mb-4">
+            <SearchEntry />
+          </View>
+        )}
         {roots.length === 0 ? (
           <EmptyLibraries addLocalAction={addLocalAction} addShareAction={addShareAction} />
         ) : (
           <View className="gap-2">
-            {!hasSidebar && (
-              <Text variant="heading" role="heading" aria-level={2} className="mb-1 mt-6">
+            {hasLogo && (
+              <Text variant="heading" role="heading" aria-level={2} className="mb-1 mt-2">
                 Libraries
               </Text>
             )}
