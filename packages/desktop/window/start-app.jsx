@@ -10,9 +10,9 @@ import './window.css'
 
 /** @param {Promise<import('../host/services.js').Session>} sessionPromise */
 export async function startApp(sessionPromise) {
-  // Without a session, `library` rejects too, and App displays that error.
-  const session = await sessionPromise.catch(() => null)
   const library = sessionPromise.then(({ rpcUrl }) => connectRpc(rpcUrl))
+  // App also renders after a failure, to display the error that `library` rejects with.
+  const [{ value: session }] = await Promise.allSettled([sessionPromise, library])
   const players = { ...createMediaPlayers({ transcoderUrl: session?.transcoderUrl }), Pdf }
   const device = createDevice({
     listDirectories: async (path) => (await library).listDirectories(path),
