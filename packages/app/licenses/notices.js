@@ -56,16 +56,17 @@ function createPackageNotice(manifest) {
   return { name, version, license, texts }
 }
 
-/** Removes hard line wraps and comment markers, so that a paragraph reflows on a phone. */
+/** Removes line wraps, comment markers and Markdown, so that a paragraph reflows on a phone. */
 const splitParagraphs = (text) =>
   text
     .replace(/^[ \t]*(\/\/|\/\*|\*\/|\*(?=\s)|#+(?= )|%%Copyright:)/gm, '')
     // A row of a Markdown table becomes a paragraph.
     .replace(/^\|(.*?) *\|(.*)\|$/gm, '$1: $2\n')
+    .replace(/\[([^\]]+)\]\(/g, '$1 (')
     .split(/\n\s*\n/)
     .map((paragraph) =>
       paragraph
-        .replace(/[-=*]{4,}/g, '')
+        .replace(/[-=*]{4,}|`/g, '')
         .replace(/\s+/g, ' ')
         .trim(),
     )

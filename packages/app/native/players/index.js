@@ -1,8 +1,8 @@
 // The phone's playback engines.
 import { createAudioEngine } from './audio-engine.js'
 import { createMediaSession } from './media-session.js'
+import { PhoneVideo } from './PhoneVideo.jsx'
 import { createSilenceServer } from './silence-server.js'
-import { VideoSurface } from './VideoSurface.jsx'
 
 /**
  * Call this once, at module scope of the entry, because it registers the playback service.
@@ -18,7 +18,7 @@ export function createMediaPlayers({ listen, ensureProxyListening }) {
   const silenceServer = createSilenceServer(listen)
 
   function Video(props) {
-    return <VideoSurface {...props} mediaSession={mediaSession} silenceServer={silenceServer} />
+    return <PhoneVideo {...props} mediaSession={mediaSession} silenceServer={silenceServer} />
   }
 
   return { Video, audio: createAudioEngine(mediaSession) }

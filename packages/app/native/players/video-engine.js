@@ -9,6 +9,7 @@ const SYSTEM_EXTENSIONS = Platform.OS === 'android' ? [...MP4_EXTENSIONS, 'WEBM'
 
 // After a video ends, the session keeps the app running this long for the next loadSource.
 const NEXT_SOURCE_TIMEOUT_MS = 5000
+const END_TOLERANCE_MS = 5000
 
 /**
  * @typedef {object} Decoder A method may return a promise.
@@ -163,7 +164,9 @@ export function createVideoEngine({ mediaSession, silenceServer, onEvent, onDeco
 
   function handleEnded(event) {
     phase = 'ended'
-    status = { ...status, positionMs: 0 }
+    // libVLC also ends on a failed read, after which play() must continue from this position.
+    const remainingMs = (status.durationMs ?? 0) - status.positionMs
+    if (remainingMs < END_TOLERANCE_MS) status = { ...status, positionMs: 0 }
     nextSourceTimer = setTimeout(() => updateStatus({ isPaused: true }), NEXT_SOURCE_TIMEOUT_MS)
     onEvent(event)
   }

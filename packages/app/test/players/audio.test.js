@@ -1,5 +1,7 @@
 // The audio engine, through track-player's JavaScript, on a stand-in for its native module.
 import { Platform } from 'react-native'
+import { createPlaybackController } from '../../src/playback/state/playback-controller.js'
+import { createItems, createMockLibrary } from '../playback/harness.js'
 import { trackPlayer } from '../stand-ins/native-players.js'
 import { createPlayers, createSource } from './fixtures.js'
 
@@ -225,5 +227,31 @@ describe('lock screen', () => {
     await audio.seekTo(positionMs)
     await emitEvent('remote-previous')
     expect(trackPlayer).toMatchObject({ activeTrack: { id: expected }, positionSeconds: 0 })
+  })
+})
+
+describe('under the playback controller', () => {
+  let playback
+
+  beforeEach(async () => {
+    playback = createPlaybackController({ library: createMockLibrary(), audioEngine: audio })
+    playback.playItems({ items: createItems('audio', 300), index: 100 })
+    await flushTasks()
+  })
+
+  test('lock-screen next continues past the tracks that were first loaded', async () => {
+    for (let count = 0; count < 60; count++) await emitEvent('remote-next')
+    expect(trackPlayer.activeTrack).toMatchObject({ id: 'audio160', title: 'Title of audio160' })
+    expect(playback.store.getState()).toMatchObject({ item: { id: 'audio160' }, status: 'playing' })
+  })
+
+  test('Retry after an error continues from the same position', async () => {
+    await emitEvent('playback-progress-updated', { position: 42, duration: 200 })
+    await failTrack(READ_ERROR)
+    expect(playback.store.getState().error).not.toBeNull()
+    playback.togglePlayback()
+    await flushTasks()
+    expect(trackPlayer).toMatchObject({ activeTrack: { id: 'audio100' }, positionSeconds: 42 })
+    expect(playback.store.getState()).toMatchObject({ error: null, status: 'playing' })
   })
 })

@@ -2,6 +2,8 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { Platform } from 'react-native'
+import { createPlaybackController } from '../../src/playback/state/playback-controller.js'
+import { createItems, createMockLibrary } from '../playback/harness.js'
 import { trackPlayer, videoManager, vlcView } from '../stand-ins/native-players.js'
 import { createPlayers, createSource } from './fixtures.js'
 
@@ -36,6 +38,7 @@ const VLC_MEDIA = {
 let players
 let engine
 let events
+let playback
 
 const getEvents = (type) => events.filter((event) => event.type === type)
 const getLastSystemSource = () => videoManager.setSourceCmd.mock.lastCall[1]
@@ -67,8 +70,13 @@ beforeEach(() => {
   players = createPlayers()
   vlcView.getAudioTrack.mockResolvedValue(2)
   events = []
+  playback = null
   const ref = createRef()
-  render(<players.Video ref={ref} onEvent={(event) => events.push(event)} />)
+  function handleEvent(event) {
+    events.push(event)
+    playback?.handleVideoEvent(event)
+  }
+  render(<players.Video ref={ref} onEvent={handleEvent} />)
   engine = ref.current
 })
 
@@ -248,8 +256,11 @@ describe('media session', () => {
     expect(events.at(-1)).toEqual({ type: 'remote', command })
   })
 
-  test('play after an error reopens the video at the same position', async () => {
-    await emitVlcEvent('onEncounteredError', { error: 'Media player encountered an error' })
+  test.each([
+    ['an error', 'onEncounteredError'],
+    ['a premature end', 'onEndReached'],
+  ])('play after %s reopens the video at the same position', async (_, eventName) => {
+    await emitVlcEvent(eventName, {})
     await emitSessionEvent('remote-play')
     expect(vlcView.loadSource.mock.lastCall[1]).toContain('--start-time=91')
   })
@@ -305,4 +316,14 @@ test('a session that cannot start is reported as an error', async () => {
   players.listen.mockRejectedValueOnce(new Error('EMFILE'))
   await loadSource(MKV)
   expect(getEvents('error')).toMatchObject([{ code: 'failed' }])
+})
+
+test('the playback controller advances to the next video at the end of one', async () => {
+  playback = createPlaybackController({ library: createMockLibrary(), audioEngine: players.audio })
+  playback.attachVideoEngine({ current: engine })
+  await runAndFlush(() => playback.playItems({ items: createItems('video', 2), index: 0 }))
+  await emitVlcEvent('onFirstPlay', VLC_MEDIA)
+  await emitVlcEvent('onEndReached')
+  expect(vlcView.loadSource.mock.lastCall[0]).toBe('/media/video1')
+  expect(trackPlayer).toMatchObject({ activeTrack: { id: 'video1' }, playWhenReady: true })
 })

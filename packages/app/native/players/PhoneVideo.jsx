@@ -7,7 +7,7 @@ import { createVideoEngine } from './video-engine.js'
 import { VlcDecoder } from './VlcDecoder.jsx'
 
 /** Takes VideoProps, plus the `mediaSession` and `silenceServer` that outlive it. */
-export function VideoSurface({ ref, onEvent, mediaSession, silenceServer }) {
+export function PhoneVideo({ ref, onEvent, mediaSession, silenceServer }) {
   const [decoderName, setDecoderName] = useState('system')
   const handleEvent = useStableCallback(onEvent)
   const [{ engine, systemDecoderProps, vlcDecoderProps }] = useState(() =>
