@@ -159,7 +159,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait, so VoiceOver could not change the value.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={Math.round(minimum)}
       aria-valuemax={Math.round(maximum)}

@@ -25,7 +25,7 @@ export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) 
       role="region"
       aria-label="Mini player"
       aria-hidden={isExpanded}
-      className={`absolute bg-input ${isFloating ? 'rounded-2xl' : ''}`}
+      className={`absolute bg-card ${isFloating ? 'rounded-2xl' : ''}`}
       style={[frame, isFloating && styles.floating]}
     >
       {!isFloating && <PositionBar className="h-0.5" />}

@@ -17,7 +17,7 @@ export function PlayerOverlay({ isBrowseScreen }) {
   const item = useLiveItem(usePlaybackState((state) => state.item))
   const [size, handleLayout] = useLayoutSize()
   return (
-    <View style={styles.layer} onLayout={handleLayout}>
+    <View testID="player-overlay" style={styles.layer} onLayout={handleLayout}>
       {item && size && <Player item={item} size={size} isBrowseScreen={isBrowseScreen} />}
     </View>
   )

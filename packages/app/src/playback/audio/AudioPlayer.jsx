@@ -50,7 +50,7 @@ export function AudioPlayer({ item, slide: { progress: expansion, dragGesture },
         >
           <AudioHeader item={item} />
           {isShort ? (
-            <View className="w-full max-w-3xl flex-1 flex-row gap-8 self-center px-6 pb-3">
+            <View className="w-full max-w-[768px] flex-1 flex-row gap-8 self-center px-6 pb-4">
               <Artwork item={item} className="flex-[2]" />
               <View className="flex-[3] justify-center">
                 <TrackControls item={item} isCompact />
@@ -93,5 +93,11 @@ function AudioHeader({ item }) {
 }
 
 const styles = StyleSheet.create({
-  player: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  player: {
+    flex: 1,
+    flexDirection: 'row',
+    backgroundColor: colors.page,
+    // Visible only while the player slides, when it separates it from the screen beneath.
+    boxShadow: `0 -1px 0 ${colors.line}, 0 -24px 48px rgba(0, 0, 0, 0.7)`,
+  },
 })

@@ -1,5 +1,5 @@
 // Says why playback stopped, with the action that can continue it.
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo, ScrollView, View } from 'react-native'
 import { Button } from '../../components/Button.jsx'
 import { Icon } from '../../components/Icon.jsx'
@@ -25,13 +25,16 @@ export function PlaybackError({ error }) {
   const hasNext = usePlaybackState(hasNextItem)
   const root = useRoot(usePlaybackState((state) => state.item?.rootId))
   const isUnauthorized = root?.status === 'needs-sign-in'
+  const wasUnauthorizedRef = useRef(false)
   const [isAuthorizing, setIsAuthorizing] = useState(false)
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(error.message), [error])
 
+  // The Folder screen also prompts for credentials, so this follows the root and not the sheet.
   useEffect(() => {
-    if (isAuthorizing && !isUnauthorized) retryItem()
-  }, [isAuthorizing, isUnauthorized, retryItem])
+    if (wasUnauthorizedRef.current && root?.status === 'ok') retryItem()
+    wasUnauthorizedRef.current ||= isUnauthorized
+  }, [isUnauthorized, retryItem, root?.status])
 
   function getAction() {
     if (isUnauthorized) {

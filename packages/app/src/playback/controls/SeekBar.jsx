@@ -50,7 +50,7 @@ export function SeekBar({ onDrag }) {
           {position}
         </Text>
         <Text variant="caption" weight="medium" color="soft" {...TIME_PROPS}>
-          {duration ?? '–:––'}
+          {duration ?? '-:--'}
         </Text>
       </View>
     </View>

@@ -2,7 +2,7 @@
 // and the whole window, so minimizing never interrupts playback.
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { interpolate, interpolateColor, useAnimatedStyle } from 'react-native-reanimated'
 import { usePlayers } from '../../hooks/platform.js'
 import { colors } from '../../theme.js'
 import { usePlayback } from '../use-playback.js'
@@ -25,6 +25,8 @@ export function VideoSurface({ expansion, size, miniLayout: { frame, videoFrame 
       width: interpolate(progress, [0, 1], [videoFrame.width, size.width]),
       height: interpolate(progress, [0, 1], [videoFrame.height, size.height]),
       borderRadius: videoFrame.borderRadius * (1 - progress),
+      // The frame letterboxes the picture only in the mini player. Elsewhere the backdrop does.
+      backgroundColor: interpolateColor(progress, [0, 0.05], [colors.black, 'rgba(0, 0, 0, 0)']),
     }
   })
 
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
   // Moved off screen, because opacity has no effect on an Android SurfaceView.
   hidden: { top: '100%' },
   backdrop: { flex: 1, backgroundColor: colors.black },
-  frame: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.black },
+  frame: { position: 'absolute', overflow: 'hidden' },
 })
