@@ -249,7 +249,7 @@ describe('under the playback controller', () => {
     await emitEvent('playback-progress-updated', { position: 42, duration: 200 })
     await failTrack(READ_ERROR)
     expect(playback.store.getState().error).not.toBeNull()
-    playback.togglePlayback()
+    playback.retryItem()
     await flushTasks()
     expect(trackPlayer).toMatchObject({ activeTrack: { id: 'audio100' }, positionSeconds: 42 })
     expect(playback.store.getState()).toMatchObject({ error: null, status: 'playing' })
