@@ -53,6 +53,12 @@ describe('search', () => {
     })
   }
 
+  test('lists name matches before path matches', async (context) => {
+    const { library } = await openIndexedRoot(context, ['/coast/bay.jpg', '/west coast.jpg'])
+    const actual = await searchPaths(library, 'coast', { includePaths: true })
+    assert.deepEqual(actual, ['/west coast.jpg', '/coast/bay.jpg'])
+  })
+
   test('filters by root', async (context) => {
     const { library, root } = await openMemoryRoot(context, ['/a.jpg'])
     await library.addRoot(MEMORY_ROOT_FIELDS)

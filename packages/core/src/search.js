@@ -45,15 +45,22 @@ function buildPathQuery(typedText) {
 }
 
 export function createSearch({ db, settings, itemStore, annotations }) {
+  async function findMatches({ sql, terms }, rootId) {
+    const { showHidden } = settings.getSettings()
+    const rows = await db.query(sql, [rootId, showHidden, ...terms.map(toLikePattern)])
+    return sortByName(rows.map(itemStore.createItem))
+  }
+
   return async function search(request) {
     const { query, includePaths, rootId } = parseInput(requestSchema, request)
     const text = foldText(query.trim())
     // No name contains NUL, and SQLite would truncate the pattern there.
     if (text === '' || text.includes('\0')) return []
 
-    const { sql, terms } = includePaths ? buildPathQuery(text) : buildNameQuery(text)
-    const { showHidden } = settings.getSettings()
-    const rows = await db.query(sql, [rootId, showHidden, ...terms.map(toLikePattern)])
-    return annotations.annotateItems(sortByName(rows.map(itemStore.createItem)))
+    const nameMatches = await findMatches(buildNameQuery(text), rootId)
+    const pathMatches = includePaths ? await findMatches(buildPathQuery(text), rootId) : []
+    // Name matches come first, so that the limit never drops one in favor of a path match.
+    const itemsById = new Map([...nameMatches, ...pathMatches].map((item) => [item.id, item]))
+    return annotations.annotateItems([...itemsById.values()].slice(0, SEARCH_RESULT_LIMIT))
   }
 }
