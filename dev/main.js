@@ -68,6 +68,5 @@ await runCommand(async ({ addCleanup, signal }) => {
   const sessionServer = await startSessionServer({ session: services.session, allowedOrigins })
   addCleanup(sessionServer.close)
 
-  console.log(`Open http://localhost:${port} in Chromium. Press Ctrl-C to stop.`)
   await runMetro({ port, sessionUrl: sessionServer.url, signal })
 })
