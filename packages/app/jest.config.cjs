@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   'file-type',
   'image-dimensions',
   'iso-639-2',
+  'media-typer',
   'music-metadata',
   'nativewind',
   'p-queue',
@@ -30,6 +31,11 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // These packages export nothing for `require`, which Jest resolves every import with.
+  moduleNameMapper: {
+    '^file-type$': '<rootDir>/../../node_modules/file-type/core.js',
+    '^music-metadata$': '<rootDir>/../../node_modules/music-metadata/lib/core.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -40,5 +46,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Babel dominates a cold run, and Jest's default leaves one core idle.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 }

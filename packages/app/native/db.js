@@ -7,7 +7,7 @@ import { withDeviceErrors } from './errors.js'
  * @returns {Promise<import('@pleat/core/drivers').Database>}
  */
 export async function openDatabase(directoryUri) {
-  const database = await openDatabaseAsync('library.db', {}, directoryUri)
+  const database = await openDatabaseAsync('library.db', { useNewConnection: true }, directoryUri)
   return {
     query: withDeviceErrors((sql, params = []) => database.getAllAsync(sql, params)),
     exec: withDeviceErrors((script) => database.execAsync(script)),
