@@ -1,7 +1,7 @@
 // Builds the window's web export, unless the existing one was built from the current sources.
 import { createHash } from 'node:crypto'
 import { once } from 'node:events'
-import { existsSync, readFileSync, writeFileSync } from 'node:fs'
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { text } from 'node:stream/consumers'
 import { PleatError } from '@pleat/core/drivers'
@@ -35,13 +35,15 @@ export async function ensureWebExport({ signal } = {}) {
   if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return
 
   console.log('Building Pleat’s window. The first build takes about a minute.')
+  rmSync(WEB_DIRECTORY, { recursive: true, force: true })
   const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY], {
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'pipe'],
     signal,
   })
   const [errorOutput, [exitCode]] = await Promise.all([text(expo.stderr), once(expo, 'close')])
-  if (exitCode !== 0) {
+  // The Expo CLI also exits with code 0 when it is interrupted.
+  if (exitCode !== 0 || !existsSync(path.join(WEB_DIRECTORY, 'index.html'))) {
     throw new PleatError('failed', `Pleat’s window could not be built.\n${errorOutput}`)
   }
   writeFileSync(SOURCE_HASH_PATH, sourceHash)
