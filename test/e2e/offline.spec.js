@@ -72,7 +72,6 @@ test('an unreachable share dims its cached listing, except for downloads', async
   await openEntries(page, 'media')
   await getButton(await openMenu(page, 'bay.jpg'), 'Download').click()
   await expect(getEntry(page, 'bay.jpg')).toHaveAccessibleName('bay.jpg, Downloaded')
-  await getButton(page, 'Dismiss').click()
   await getButton(page, 'Back').click()
 
   relay.setOffline(true)

@@ -1,6 +1,9 @@
 // The current toast: a short message about an action that has no screen to report on.
 import { create } from 'zustand'
 
+const TOAST_TIMEOUT_MS = 4000
+const ERROR_TIMEOUT_MS = 8000
+
 export const useToastStore = create(() => ({ toast: null, hostIds: [] }))
 
 /**
@@ -8,12 +11,14 @@ export const useToastStore = create(() => ({ toast: null, hostIds: [] }))
  * @param {{ label: string, onPress: () => void }} [action]
  */
 export function showToast(message, action) {
-  useToastStore.setState({ toast: { message, action, isError: false } })
+  const expiresAt = Date.now() + TOAST_TIMEOUT_MS
+  useToastStore.setState({ toast: { message, action, isError: false, expiresAt } })
 }
 
 /** @param {Error} error A library error, whose message is written for the user. */
 export function showErrorToast(error) {
-  useToastStore.setState({ toast: { message: error.message, isError: true } })
+  const expiresAt = Date.now() + ERROR_TIMEOUT_MS
+  useToastStore.setState({ toast: { message: error.message, isError: true, expiresAt } })
 }
 
 export function hideToast() {

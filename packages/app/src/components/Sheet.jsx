@@ -51,7 +51,7 @@ export function Sheet({ isVisible = true, ...props }) {
     >
       <GestureHandlerRootView>
         <SheetPanel {...props} />
-        <ToastHost />
+        <ToastHost edge="top" />
       </GestureHandlerRootView>
     </Modal>
   )
@@ -103,7 +103,7 @@ function SheetPanel({ title, header, onClose, children }) {
                 <View className="flex-row items-center gap-2 pl-5 pr-2 pt-1">
                   <View className="flex-1">
                     {header ?? (
-                      <Text variant="heading" role="heading" numberOfLines={3}>
+                      <Text variant="heading" role="heading" numberOfLines={3} className="my-2">
                         {title}
                       </Text>
                     )}

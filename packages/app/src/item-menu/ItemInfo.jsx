@@ -26,7 +26,7 @@ const getFileProperties = (item) => ({
   Kind: joinDetails(
     getKindInfo(item).label,
     getExtension(item.name),
-    item.kind === 'other' && 'Pleat has no preview for it',
+    item.kind === 'other' && 'No preview',
   ),
   Size: joinDetails(item.size >= 1000 && formatBytes(item.size), formatCount(item.size, 'byte')),
   Length: item.durationMs && formatDuration(item.durationMs),

@@ -1,6 +1,7 @@
 // The props that every stack navigator shares.
 import { useIsFocused } from '@react-navigation/native'
 import { Platform, View } from 'react-native'
+import { ScreenErrorBoundary } from './ScreenErrorBoundary.jsx'
 
 // On the web, a stack hides the screens below a card with "display: none". FlashList then measures
 // its rows at zero height and mounts all of them. A transparent presentation keeps their layout and
@@ -15,5 +16,9 @@ export const STACK_PROPS = {
     headerShown: false,
     presentation: Platform.select({ web: 'transparentModal', default: 'card' }),
   },
-  screenLayout: ({ children }) => <ScreenVisibility>{children}</ScreenVisibility>,
+  screenLayout: ({ children }) => (
+    <ScreenVisibility>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </ScreenVisibility>
+  ),
 }

@@ -34,7 +34,7 @@ function Tile({ item: listedItem, width }) {
     <ItemCell
       item={item}
       labelParts={[name, item.isDir && 'Folder', entryCount]}
-      className="rounded-2xl p-1 web:hover:bg-white/10 md:p-2"
+      className="rounded-b-lg rounded-t-2xl p-1 web:hover:bg-white/10 md:p-2"
       style={{ width }}
     >
       {item.isDir ? (

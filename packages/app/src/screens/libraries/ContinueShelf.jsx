@@ -60,7 +60,7 @@ function ContinueCard({ item, onPress }) {
       label={`Continue ${item.name}, ${progress.label}`}
       onPress={onPress}
       onLongPress={() => showItemMenu(item)}
-      className="-mx-1 w-[156px] rounded-2xl p-1 web:hover:bg-white/5"
+      className="-mx-1 w-[156px] rounded-b-lg rounded-t-2xl p-1 web:hover:bg-white/5"
     >
       <Thumbnail item={item} iconSize={32} className="aspect-square rounded-xl">
         <View className="absolute bottom-3 left-2 h-7 w-7 items-center justify-center rounded-full bg-black/80">
