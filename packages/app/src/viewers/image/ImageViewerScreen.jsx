@@ -64,7 +64,7 @@ export function ImageViewerScreen({ navigation, route }) {
           <ImageHeader item={item} {...paging} onBack={navigation.goBack} />
         </View>
       )}
-      <View className="flex-1" onLayout={handleLayout}>
+      <View testID="image-viewport" className="flex-1" onLayout={handleLayout}>
         {viewport && (
           <ZoomPager
             ref={controlsRef}
