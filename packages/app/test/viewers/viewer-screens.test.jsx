@@ -66,17 +66,25 @@ describe('Image Viewer', () => {
     expect(screen.getByLabelText('a.jpg')).toHaveProp('cachePolicy', 'memory')
   })
 
-  test('a swipe shows the next image', async () => {
-    const [pan] = getGestures()
-    await act(async () =>
-      fireGestureHandler(pan, [
-        { state: State.BEGAN, absoluteX: 300 },
-        { state: State.ACTIVE, absoluteX: 280 },
-        { state: State.END, translationX: -200, velocityX: 0 },
-      ]),
-    )
-    expect(await screen.findByLabelText('b.jpg')).toBeOnTheScreen()
-  })
+  test.each([
+    { translationX: -200, velocityX: 0, expected: 'b.jpg' },
+    { translationX: -200, velocityX: 2000, expected: 'b.jpg' },
+    { translationX: -30, velocityX: -900, expected: 'b.jpg' },
+    { translationX: -30, velocityX: 0, expected: 'a.jpg' },
+  ])(
+    'a drag of $translationX at $velocityX/s shows $expected',
+    async ({ expected, ...release }) => {
+      const [pan] = getGestures()
+      await act(async () =>
+        fireGestureHandler(pan, [
+          { state: State.BEGAN, absoluteX: 300 },
+          { state: State.ACTIVE, absoluteX: 280 },
+          { state: State.END, ...release },
+        ]),
+      )
+      expect(await screen.findByRole('heading', { name: expected })).toBeOnTheScreen()
+    },
+  )
 
   // On a phone, calling any other plain function from the UI thread crashes. A browser allows it.
   test('gesture worklets capture no plain function besides those passed to scheduleOnRN', () => {

@@ -18,10 +18,19 @@ const TOUCH_SLOP = 10
 const MIN_PINCH_SCALE = 0.7
 const MAX_PINCH_SCALE = MAX_SCALE * 1.25
 const OVERSCROLL_RESISTANCE = 0.3
-// A release counts as the drag distance plus this much time at the release velocity.
 const PROJECTION_SECONDS = 0.15
 const PAGE_CHANGE_DISTANCE = 90
 const DISMISS_DISTANCE = 160
+
+/**
+ * Returns a drag's length, extended by its release velocity. An opposing velocity is ignored,
+ * because the estimate for a decelerating drag can have the wrong sign.
+ */
+function getProjectedDistance(translation, velocity) {
+  'worklet'
+  const forwardVelocity = Math.max(0, velocity * Math.sign(translation))
+  return Math.abs(translation) + forwardVelocity * PROJECTION_SECONDS
+}
 
 export function usePagerGesture({
   index,
@@ -108,10 +117,8 @@ export function usePagerGesture({
       })
       .onEnd((event, isCompleted) => {
         const mode = dragMode.get()
-        const distanceX = event.translationX + event.velocityX * PROJECTION_SECONDS
-        const distanceY = event.translationY + event.velocityY * PROJECTION_SECONDS
-        // A flick against the drag direction cancels the page change.
-        const isPageChange = distanceX * Math.sign(event.translationX) > PAGE_CHANGE_DISTANCE
+        const distanceX = getProjectedDistance(event.translationX, event.velocityX)
+        const distanceY = getProjectedDistance(dismissOffset.get(), event.velocityY)
         dragMode.set(null)
         if (mode === 'pinch') {
           settlePinch()
@@ -119,8 +126,8 @@ export function usePagerGesture({
           startMomentum(event.velocityX, event.velocityY)
         } else if (isCompleted && mode === 'dismiss' && distanceY > DISMISS_DISTANCE) {
           scheduleOnRN(onDismiss)
-        } else if (isCompleted && mode === 'page' && isPageChange) {
-          settleOnPage(getAdjacentIndex(distanceX))
+        } else if (isCompleted && mode === 'page' && distanceX > PAGE_CHANGE_DISTANCE) {
+          settleOnPage(getAdjacentIndex(event.translationX))
         } else {
           settleOnPage(index)
         }
