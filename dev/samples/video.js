@@ -26,7 +26,7 @@ const ENCODER_ARGS = {
   '.mp4': [H264_ARGS, AAC_ARGS, '-movflags', '+faststart'],
   '.mkv': [H264_ARGS, AAC_ARGS],
   '.avi': [
-    ['-s', '480x270', '-c:v', 'mpeg4', '-vtag', 'XVID', '-q:v', '5', '-g', '120'],
+    ['-c:v', 'mpeg4', '-vtag', 'XVID', '-q:v', '8', '-g', '120'],
     ['-c:a', 'libmp3lame', '-b:a', '32k'],
   ],
 }

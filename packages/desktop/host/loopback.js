@@ -5,8 +5,8 @@ import { MAX_HEADER_BYTES } from '@pleat/core/limits'
 
 /**
  * @param {number} [port] Defaults to a free port.
- * @returns {Promise<{ server: import('node:http').Server, port: number, close: () => Promise<void> }>}
- *   `close` destroys every connection, upgraded ones included.
+ * @returns {Promise<{ server: import('node:http').Server, port: number,
+ *   close: () => Promise<void> }>} `close` destroys every connection, upgraded ones included.
  */
 export async function listenOnLoopback(port = 0) {
   const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES })

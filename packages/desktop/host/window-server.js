@@ -10,7 +10,7 @@ import {
 import { startServices } from './services.js'
 import { sendSession } from './session-response.js'
 
-// Restricts the page to its own scripts and to loopback servers. pdf.js needs blob: and WebAssembly.
+// Restricts the page to its own scripts and to loopback. pdf.js needs blob: and WebAssembly.
 const CONTENT_SECURITY_POLICY = [
   "default-src 'self' blob: data: http://127.0.0.1:* ws://127.0.0.1:*",
   "script-src 'self' blob: 'wasm-unsafe-eval'",

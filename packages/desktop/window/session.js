@@ -19,7 +19,7 @@ export async function fetchSession(url, headers) {
   return response.json()
 }
 
-/** Redeems the launch code in the URL fragment. The code is single-use, so a reload reads the cache. */
+/** Redeems the single-use launch code in the URL fragment. A reload uses the cached session. */
 export async function loadSession() {
   const launchCode = location.hash.slice(1)
   history.replaceState(null, '', location.pathname)
