@@ -186,6 +186,22 @@ test.describe('while a video plays', () => {
     await expect(page.locator('video')).toHaveCount(0)
   })
 
+  test('a drag on the seek bar seeks once, on release', async ({ page }) => {
+    await pressVideoButton(page, 'Pause')
+    const seekSeconds = await page.locator('video').evaluateHandle((element) => {
+      const seconds = []
+      element.addEventListener('seeking', () => seconds.push(Math.round(element.currentTime)))
+      return seconds
+    })
+
+    await moveToSeekFraction(page, 0.1)
+    await page.mouse.down()
+    for (const fraction of [0.3, 0.9, 0.5]) await moveToSeekFraction(page, fraction)
+    await page.mouse.up()
+
+    await expect.poll(() => seekSeconds.jsonValue()).toEqual([50])
+  })
+
   test('after 20 drags back and forth, the preview shows the newest position', async ({
     page,
     library,

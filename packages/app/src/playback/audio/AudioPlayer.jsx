@@ -57,7 +57,7 @@ export function AudioPlayer({ item, slide: { progress: expansion, dragGesture },
               </View>
             </View>
           ) : (
-            <View className="w-full max-w-[544px] flex-1 justify-center gap-5 self-center px-8 pb-5 pt-2">
+            <View className="w-full max-w-[544px] flex-1 justify-center gap-5 self-center px-8 pb-4 pt-1">
               <Artwork item={item} className="aspect-square w-full shrink" />
               <TrackControls item={item} />
             </View>

@@ -20,7 +20,7 @@ function DelayedSpinner() {
 
   if (!isVisible) return null
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View className="pointer-events-none absolute inset-0 z-10 items-center justify-center">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-bar">
         <ActivityIndicator size="large" color={colors.white} aria-label="Loading" />
       </View>

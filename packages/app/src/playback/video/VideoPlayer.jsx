@@ -88,7 +88,10 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
           </View>
         )}
         {hasCenterButtons && !error && (
-          <ControlGroup controls={controls} style={styles.center}>
+          <ControlGroup
+            controls={controls}
+            style={[styles.center, !isSeeking && styles.aboveScrims]}
+          >
             <CenterButtons />
           </ControlGroup>
         )}
@@ -142,5 +145,7 @@ function useKeepAwake(isEnabled) {
 const styles = StyleSheet.create({
   player: { flex: 1, justifyContent: 'space-between' },
   center: { position: 'absolute', top: '50%', marginTop: -40, alignSelf: 'center' },
+  // Not during a seek, when the preview must be on top.
+  aboveScrims: { zIndex: 1 },
   dimmer: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.3)' },
 })
