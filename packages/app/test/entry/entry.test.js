@@ -167,3 +167,35 @@ if (process.env.EXPO_OS === 'android') {
     expect(await app.screen.findByText('Discard changes?')).toBeOnTheScreen()
   })
 }
+
+/** A browser displays such strings, but React Native throws on them. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node]
+  if (Array.isArray(node)) return node.flatMap(findStringsOutsideText)
+  return node.type === 'Text' ? [] : findStringsOutsideText(node.children ?? [])
+}
+
+test('renders no string outside Text in the tabs, Search and the item menu', async () => {
+  phone.share.putEntry('/trip.jpg', 'jpeg')
+  await submitShareForm(SAMPLE_LOGIN.password)
+  await openEntries('films')
+  const [item] = await app.library.search({ query: 'trip' })
+  await app.act(async () => {
+    await app.library.setFavorite(item.id, true)
+    await app.library.openItem(item.id)
+    await app.library.startDownload(item.id)
+  })
+
+  // Visited tabs stay mounted.
+  for (const name of ['Favorites', 'History', 'Downloads']) {
+    await app.fireEventAsync.press(app.screen.getByRole('tab', { name }))
+    await findEntry('trip.jpg')
+  }
+  await app.fireEventAsync.press(app.screen.getByRole('tab', { name: 'Settings' }))
+  await pressButton('Search all libraries')
+  await app.fireEventAsync.changeText(await app.screen.findByRole('searchbox'), 'trip')
+  await app.fireEventAsync(await findEntry('trip.jpg'), 'longPress')
+  await findButton('Show in folder')
+
+  expect(findStringsOutsideText(app.screen.toJSON())).toEqual([])
+})
