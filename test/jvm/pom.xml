@@ -102,6 +102,7 @@
               <target>
                 <java classname="com.pinterest.ktlint.Main" classpathref="maven.plugin.classpath"
                       dir="${project.basedir}/../.." fork="true" failonerror="true">
+                  <jvmarg value="-XX:TieredStopAtLevel=1"/>
                   <arg line="${ktlint.flags} packages/app/modules test/jvm/src"/>
                 </java>
               </target>
