@@ -15,8 +15,25 @@ describe('parseCues', () => {
     assert.deepEqual(parseCues(subRip), expectedCues)
   })
 
-  test('accepts CRLF line endings', () => {
-    assert.deepEqual(parseCues(subRip.replaceAll('\n', '\r\n')), expectedCues)
+  const subRipVariants = {
+    'CRLF line endings': subRip.replaceAll('\n', '\r\n'),
+    'CR CR LF line endings': subRip.replaceAll('\n', '\r\r\n'),
+    'trailing spaces': subRip.replaceAll('\n', ' \n'),
+    'no blank line between cues': subRip.replace('\n\n', '\n'),
+    'blank lines within a cue': subRip.replace('First', '\nFirst\n'),
+  }
+  for (const [description, text] of Object.entries(subRipVariants)) {
+    test(`parses SubRip with ${description}`, () => {
+      assert.deepEqual(parseCues(text), expectedCues)
+    })
+  }
+
+  test('keeps a cue whose text is a number', () => {
+    const cues = parseCues(subRip.replace('First\nline', '1984').replace('Second\n', '42'))
+    assert.deepEqual(
+      cues.map((cue) => cue.text),
+      ['1984', '42'],
+    )
   })
 
   test('parses WebVTT with a note, cue settings and no hours', () => {

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import fc from 'fast-check'
 import { SPECIAL_CHARACTER_LOGIN } from '../../../dev/logins.js'
+import { parseSmbAddress } from '../src/roots/smb-address.js'
 import { smbFieldsSchema } from '../src/roots/smb-fields.js'
 
 function parseLocation(input) {
@@ -83,4 +84,17 @@ describe('smbFieldsSchema', () => {
     })
     fc.assert(property, { seed: 20270108, numRuns: 10_000 })
   })
+})
+
+describe('host normalization', () => {
+  const expectedHosts = {
+    '192.168.001.020': '192.168.1.20',
+    'smb://NAS._smb._tcp.local/Media': 'NAS.local',
+    'smb://[fe80::1%25en0]/Media': 'fe80::1%en0',
+  }
+  for (const [address, expected] of Object.entries(expectedHosts)) {
+    test(`parses the host of ${address} as ${expected}`, () => {
+      assert.equal(parseSmbAddress(address).host, expected)
+    })
+  }
 })

@@ -12,10 +12,13 @@ const HOST_PATTERNS = [
   /^((?:[\da-f]{0,4}:){2,7}[\da-f.]*(?:%[\w.-]+)?)$/i,
   /^(?![.-])([\w.\u00c0-\uffff-]+)(?::(\d+))?$/,
 ]
+// Finder shows the server "nas.local" as "nas._smb._tcp.local".
+const BONJOUR_SERVICE_SUFFIX = /\._smb\._tcp\.local\.?$/i
+const ESCAPED_ZONE_SEPARATOR = /%25(?=[a-z])/i
 
 export const hasUrlScheme = (text) => URL_SCHEME.test(cleanPastedText(text))
 
-export const cleanPastedText = (text) =>
+const cleanPastedText = (text) =>
   text.replace(INVISIBLE_CHARACTERS, '').trim().replace(SURROUNDING_QUOTES, '$1').trim()
 
 /** Splits a typed path at slashes and backslashes, dropping blank and "." segments. */
@@ -43,13 +46,19 @@ export function parseSmbAddress(text) {
   if (!host) return null
 
   const [share, ...names] = splitTypedPath(`/${encodedNames.map(decode).join('/')}`)
-  const address = { host }
+  const address = { host: normalizeHost(host) }
   if (port) address.port = Number(port)
   if (share) address.share = share
   if (names.length > 0) address.basePath = `/${names.join('/')}`
   if (username) address.username = decode(username).replace(';', '\\')
   if (password) address.password = decode(password)
   return address
+}
+
+function normalizeHost(host) {
+  // Resolvers parse a leading zero as octal, so "192.168.001.020" would connect to 192.168.1.16.
+  if (/^\d+(\.\d+){3}$/.test(host)) return host.split('.').map(Number).join('.')
+  return host.replace(BONJOUR_SERVICE_SUFFIX, '.local').replace(ESCAPED_ZONE_SEPARATOR, '%')
 }
 
 function decodePercentEscapes(text) {
