@@ -1,5 +1,6 @@
 // Audio tags and album art.
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { describe, test } from 'node:test'
 import sharp from 'sharp'
 import {
@@ -53,6 +54,17 @@ describe('tags', requirePrograms('smbd', 'ffmpeg'), () => {
     }
   })
 
+  for (const extension of ['opus', 'ogg']) {
+    test(`the duration of a long .${extension} file is read`, async (context) => {
+      const filePath = `${createTemporaryDirectory()}/a.${extension}`
+      await writeAudio(filePath, { durationSeconds: 20 })
+      const tree = { [`/a.${extension}`]: readFileSync(filePath) }
+      const { library, findItem } = await openMemoryRoot(context, tree)
+      const { durationMs } = await library.readTag((await findItem(`/a.${extension}`)).id)
+      assert.equal(Math.round(durationMs / 1000), 20)
+    })
+  }
+
   test('embedded art takes precedence over a cover file', async (context) => {
     const directory = createTemporaryDirectory({ 'cover.jpg': await createImage({ width: 100 }) })
     await writeAudio(`${directory}/a.flac`, { cover: await createImage({ width: 300 }) })
@@ -89,5 +101,12 @@ test('tags above the size limit are rejected without being read', async (context
   const { library, getCalls, findItem } = await openMemoryRoot(context, { '/a.mp3': content })
   const { id } = await findItem('/a.mp3')
   await assert.rejects(library.readTag(id), { code: 'too-large', message: /32 MB/ })
+  assert.ok(getCalls('readRange').length < 5)
+})
+
+test('a zero-filled file is not scanned for tags', async (context) => {
+  const tree = { '/a.mp3': Buffer.alloc(2_000_000) }
+  const { library, getCalls, findItem } = await openMemoryRoot(context, tree)
+  await library.readTag((await findItem('/a.mp3')).id)
   assert.ok(getCalls('readRange').length < 5)
 })

@@ -3,7 +3,7 @@ import { markHandled } from '../cancellation.js'
 import { createLimitError, MAX_TAG_BYTES } from '../limits.js'
 import { readBytes } from '../stream/read-ahead.js'
 
-const MIN_BLOCK_BYTES = 64 * 1024
+export const MIN_BLOCK_BYTES = 64 * 1024
 const TAIL_BLOCK_BYTES = 4 * 1024
 
 /**

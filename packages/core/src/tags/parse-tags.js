@@ -2,7 +2,8 @@
 import { parseFromTokenizer } from 'music-metadata'
 import { fromBlob } from 'strtok3/core'
 import { createLimitError, MAX_TAG_BYTES } from '../limits.js'
-import { createBlockReader } from './block-reader.js'
+import { createBlockReader, MIN_BLOCK_BYTES } from './block-reader.js'
+import { readOggDuration } from './ogg-duration.js'
 
 /**
  * A file that cannot be parsed gives null for every field. A failed read rejects.
@@ -11,7 +12,11 @@ import { createBlockReader } from './block-reader.js'
  * @param {import('../roots/connection.js').RequestOptions} options
  */
 export async function parseTags(source, options) {
-  const { common = {}, format = {} } = await parseMetadata(source, options)
+  const readRange = createBlockReader(source, options)
+  const { common = {}, format = {} } = await parseMetadata(readRange, source.item)
+  const isOgg = format.container === 'Ogg'
+  const duration =
+    format.duration ?? (isOgg ? await readOggDuration(readRange, source.item.size, format) : null)
   const pictures = common.picture ?? []
   const cover = pictures.find((picture) => /front/i.test(picture.type ?? '')) ?? pictures[0]
   return {
@@ -20,13 +25,16 @@ export async function parseTags(source, options) {
     album: common.album?.trim() || null,
     trackNo: common.track?.no ?? null,
     discNo: common.disk?.no ?? null,
-    durationMs: Number.isFinite(format.duration) ? Math.round(format.duration * 1000) : null,
+    durationMs: Number.isFinite(duration) ? Math.round(duration * 1000) : null,
     artBytes: cover?.data ?? null,
   }
 }
 
-async function parseMetadata(source, options) {
-  const readRange = createBlockReader(source, options)
+async function parseMetadata(readRange, { name, size }) {
+  // The parser would scan all of a preallocated file, as left by an unfinished copy, for a frame.
+  const header = await readRange(0, Math.min(MIN_BLOCK_BYTES, size))
+  if (header.every((byte) => byte === 0)) return {}
+
   // Some parsers catch a failed read and return partial tags, so the error is recorded here.
   let readError = null
 
@@ -39,7 +47,6 @@ async function parseMetadata(source, options) {
     }
   }
 
-  const { name, size } = source.item
   const blob = { size, slice: (start, end) => ({ arrayBuffer: () => readArrayBuffer(start, end) }) }
   const tokenizer = fromBlob(blob, { fileInfo: { path: name }, maxBufferSize: MAX_TAG_BYTES })
 
