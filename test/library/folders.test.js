@@ -153,3 +153,8 @@ test(
     assert.equal(getItems(await openView('/Large')).length, 20_000)
   },
 )
+
+test('a missing argument rejects with an error code', async (context) => {
+  const { library } = await openMemoryRoot(context, [])
+  await assert.rejects(library.openFolder(), { name: 'PleatError', code: 'failed' })
+})

@@ -102,7 +102,7 @@ export function createMemoryShare(tree = {}) {
     async connect(target) {
       await recordCall({ method: 'connect' })
       if (password !== null && target?.password !== password) {
-        throw new PleatError('auth', 'The server did not accept this user name and password.')
+        throw new PleatError('auth', 'The server did not accept this username and password.')
       }
       return createClient()
     },

@@ -1,5 +1,6 @@
 // The library: core's public interface. Every method except `subscribe` is async, takes and returns
 // JSON (see records.js), and rejects with a PleatError. File contents travel only by proxy URL.
+import { PleatError } from './drivers.js'
 import { createServices } from './services.js'
 
 /** @typedef {Awaited<ReturnType<typeof createLibrary>>} Library */
@@ -27,6 +28,7 @@ export async function createLibrary(drivers, { isHandheld = false } = {}) {
 
   async function closeServices() {
     crawler.close()
+    pdfJobs.close()
     await downloads.close()
     rootRegistry.close()
     await services.proxy.close()
@@ -34,7 +36,7 @@ export async function createLibrary(drivers, { isHandheld = false } = {}) {
   }
   let closing = null
 
-  return {
+  const methods = {
     /**
      * `({ kind: 'local', localUri, displayName })` or `({ kind: 'smb', host, port, share, basePath,
      * username, password, displayName })` → Root. Lists the root first; saves nothing on failure.
@@ -129,9 +131,25 @@ export async function createLibrary(drivers, { isHandheld = false } = {}) {
     getSettings: async () => settings.getSettings(),
     /** `(patch)` → Settings */
     updateSettings,
-    /** `(listener)` → a function that unsubscribes. The listener receives each LibraryEvent. */
-    subscribe: services.events.subscribe,
     /** `()`. Running downloads resume on the next launch. */
     close: () => (closing ??= closeServices()),
+  }
+  for (const [name, method] of Object.entries(methods)) methods[name] = wrapUnexpectedErrors(method)
+
+  return {
+    ...methods,
+    /** `(listener)` → a function that unsubscribes. The listener receives each LibraryEvent. */
+    subscribe: services.events.subscribe,
+  }
+}
+
+/** Gives every rejection of `method` an ErrorCode, including a TypeError or an SQLite error. */
+function wrapUnexpectedErrors(method) {
+  return async (...args) => {
+    try {
+      return await method(...args)
+    } catch (cause) {
+      throw cause instanceof PleatError ? cause : new PleatError('failed', cause.message, { cause })
+    }
   }
 }

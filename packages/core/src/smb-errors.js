@@ -54,7 +54,7 @@ const STATUS_TRANSLATIONS = [
   {
     statuses: [STATUS.LOGON_FAILURE, STATUS.NO_SUCH_USER, STATUS.WRONG_PASSWORD],
     code: 'auth',
-    message: 'The server did not accept this user name and password.',
+    message: 'The server did not accept this username and password.',
   },
   {
     statuses: [STATUS.PASSWORD_EXPIRED, STATUS.PASSWORD_MUST_CHANGE],
@@ -157,14 +157,16 @@ export function translateSetupStatus(status, { username, isGuest = false }) {
   const details = { cause: error.cause }
   if (error.code !== 'auth' && error.code !== 'denied') return error
   if (username === '') {
-    return new PleatError('auth', 'This share needs a user name and password.', details)
+    return new PleatError('auth', 'This share needs a username and password.', details)
   }
-  if (isGuest) {
-    const message = 'The server let you in only as a guest. Check the user name.'
-    return new PleatError('guest-only', message, details)
-  }
+  if (isGuest) return createGuestOnlyError(username, details)
   if (error.code === 'auth') return error
   return new PleatError('auth', 'This account is not allowed to open this share.', details)
+}
+
+export function createGuestOnlyError(username, details) {
+  const message = `The server let “${username}” in only as a guest. Check the username, or leave it blank to connect as a guest.`
+  return new PleatError('guest-only', message, details)
 }
 
 export function translateSocketError(cause) {

@@ -53,6 +53,14 @@ describe('scheduler', () => {
     assert.deepEqual(await getStartedNames(), ['playback', 't1'])
   })
 
+  test('starts browsing during playback while a crawl request is in flight', async () => {
+    const { addRequest, getStartedNames } = createHarness()
+    addRequest('crawl', Priority.CRAWL, {})
+    addRequest('playback', Priority.PLAYBACK)
+    addRequest('browsing', Priority.BROWSING, {})
+    assert.deepEqual(await getStartedNames(), ['crawl', 'playback', 'browsing'])
+  })
+
   test('gives a free slot to the highest priority', async () => {
     const { addRequest, finishRequest, getStartedNames } = createHarness()
     for (const name of ['d1', 'd2', 'd3']) addRequest(name, Priority.DOWNLOAD)

@@ -7,7 +7,7 @@ import { crawlRoot } from './crawl-root.js'
 
 const AUTOMATIC_CRAWL_INTERVAL_MS = 24 * 60 * 60 * 1000
 // Lets the directory that the user just opened load before the crawl competes with it.
-export const AUTOMATIC_CRAWL_DELAY_MS = 500
+const AUTOMATIC_CRAWL_DELAY_MS = 500
 const PROGRESS_INTERVAL_MS = 500
 
 export function createCrawler({ db, events, settings, rootRegistry, listingStore }) {
@@ -33,6 +33,10 @@ export function createCrawler({ db, events, settings, rootRegistry, listingStore
     const key = { rootId: root.id }
     let changedPaths = []
 
+    function addChangedPaths(paths) {
+      changedPaths = changedPaths.concat(paths)
+    }
+
     function emitProgress() {
       if (changedPaths.length > 0) events.emit({ type: 'listings', ...key, paths: changedPaths })
       changedPaths = []
@@ -41,7 +45,8 @@ export function createCrawler({ db, events, settings, rootRegistry, listingStore
     const emitThrottledProgress = throttleCalls(emitProgress, PROGRESS_INTERVAL_MS)
 
     try {
-      await replaceRow(db.query, 'crawls', { ...key, startedAt: resumeFrom ?? Date.now() })
+      const startedAt = resumeFrom ?? Date.now()
+      await replaceRow(db.query, 'crawls', { ...key, startedAt })
       await crawlRoot({
         root,
         listingStore,
@@ -53,10 +58,9 @@ export function createCrawler({ db, events, settings, rootRegistry, listingStore
           progress.fileCount += entries.filter((entry) => !entry.isDir).length
           emitThrottledProgress()
         },
-        onListingsChanged(paths) {
-          changedPaths = changedPaths.concat(paths)
-        },
+        onListingsChanged: addChangedPaths,
       })
+      addChangedPaths(await listingStore.deleteOrphanedListings(root.id, startedAt))
       assertNotAborted(signal)
       await updateRows(db.query, 'crawls', key, { finishedAt: Date.now() })
     } finally {

@@ -38,11 +38,13 @@ export function createFolders(services) {
     }
   }
 
+  const listEntries = async (root, path) =>
+    root.connection.list(parsePath(path), { priority: Priority.BROWSING })
+
   /** Lists `path` and updates the cache, also if the caller has timed out in the meantime. */
-  async function refreshListing(root, path) {
+  async function refreshListing(root, path, pendingEntries = listEntries(root, path)) {
     try {
-      const entries = await root.connection.list(parsePath(path), { priority: Priority.BROWSING })
-      const listing = createListing(path, entries)
+      const listing = createListing(path, await pendingEntries)
       await cacheListing(root, listing)
       return listing
     } catch (error) {
@@ -53,9 +55,11 @@ export function createFolders(services) {
     }
   }
 
-  function refreshFirstListing(root, path) {
-    const refreshing = refreshListing(root, path)
-    return pTimeout(refreshing, {
+  // The timeout covers only the response: caching a large directory can take longer on a phone.
+  async function refreshFirstListing(root, path) {
+    const pendingEntries = listEntries(root, path)
+    const refreshing = markHandled(refreshListing(root, path, pendingEntries))
+    await pTimeout(Promise.allSettled([pendingEntries]), {
       milliseconds: LISTING_TIMEOUT_MS,
       fallback() {
         rootRegistry.setStatus(root, 'unreachable')
@@ -63,6 +67,7 @@ export function createFolders(services) {
         throw createTimeoutError()
       },
     })
+    return refreshing
   }
 
   /** Resolves to the cached listing, or null, if there is no live listing by `deadline`. */

@@ -1,7 +1,8 @@
 // The cached listings, which are also the search index.
-import { getDirectoryId, hashText } from '../items/item-id.js'
-import { getBaseName, getParentPath, joinPath } from '../paths.js'
+import { getDirectoryId, getItemKey } from '../items/item-id.js'
+import { joinPath, splitPath } from '../paths.js'
 import { foldText } from '../text.js'
+import { isHiddenName } from './listing.js'
 
 // A directory's entries cross the native bridge as one JSON string, in both directions.
 const SELECT_LISTING = `
@@ -20,7 +21,7 @@ const INSERT_DIRECTORY = `
   INSERT INTO directories (
     id, rootId, path, listedAt, checksum, entryCount, visibleEntryCount, onlySubdirectory,
     onlyVisibleSubdirectory, foldedPath, foldedFileNames, isHidden
-  ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, EXISTS (
+  ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ? OR EXISTS (
     SELECT 1 FROM items JOIN directories AS parent ON parent.id = directoryId
     WHERE directoryId = ? AND nameHash = ? AND (items.isHidden OR parent.isHidden)
   ))`
@@ -28,6 +29,11 @@ const INSERT_DIRECTORY = `
 const SELECT_SUMMARIES = `
   SELECT path, entryCount, visibleEntryCount, onlySubdirectory, onlyVisibleSubdirectory
   FROM directories WHERE rootId = ? AND path IN (SELECT value FROM json_each(?))`
+
+const SELECT_OLDER_PATHS = `
+  SELECT path FROM directories WHERE rootId = ? AND path != '/' AND listedAt <= ? AND NOT isHidden`
+
+const SELECT_ENTRY = 'SELECT name FROM items WHERE directoryId = ? AND nameHash = ?'
 
 export function createListingStore({ db }) {
   /** @returns {Promise<import('./listing.js').Listing | null>} */
@@ -74,13 +80,30 @@ export function createListingStore({ db }) {
   /** Deletes the listings of `path` and its descendants, and returns their paths. */
   const deleteListings = (rootId, path) => deleteSubtree(db.query, rootId, path)
 
-  return { loadListing, loadSummaries, saveListings, deleteListings }
+  /**
+   * Deletes the listings made until `maxListedAt` that their parent's listing does not contain.
+   * `saveListings` misses a deleted directory that no cached version of its parent ever listed.
+   */
+  function deleteOrphanedListings(rootId, maxListedAt) {
+    return db.runTransaction(async (query) => {
+      const deletedPaths = []
+      for (const { path } of await query(SELECT_OLDER_PATHS, [rootId, maxListedAt])) {
+        const [parentEntry] = await query(SELECT_ENTRY, getItemKey(rootId, path))
+        if (!parentEntry) deletedPaths.push(await deleteSubtree(query, rootId, path))
+      }
+      return deletedPaths.flat()
+    })
+  }
+
+  return { loadListing, loadSummaries, saveListings, deleteListings, deleteOrphanedListings }
 }
 
 /** @returns {Promise<boolean>} Whether the entries changed. */
 async function saveListing(query, rootId, listing) {
   const id = getDirectoryId(rootId, listing.path)
-  const [cached] = await query('SELECT checksum FROM directories WHERE id = ?', [id])
+  const [cached] = await query('SELECT checksum, listedAt FROM directories WHERE id = ?', [id])
+  // A crawl's batch can be older than the cache. A future `listedAt` means the clock was set back.
+  if (cached?.listedAt > listing.listedAt && cached.listedAt <= Date.now()) return false
   if (cached?.checksum === listing.checksum) {
     await query('UPDATE directories SET listedAt = ? WHERE id = ?', [listing.listedAt, id])
     return false
@@ -115,8 +138,8 @@ async function insertListing(query, rootId, id, { path, listedAt, checksum, entr
     getOnlySubdirectory(visibleEntries),
     foldText(joinPath(path, '')),
     foldedFileNames.join('/'),
-    getDirectoryId(rootId, getParentPath(path)),
-    hashText(getBaseName(path)),
+    splitPath(path).some(isHiddenName),
+    ...getItemKey(rootId, path),
   ])
   await query(INSERT_ITEMS, [id, JSON.stringify(itemRows)])
 }

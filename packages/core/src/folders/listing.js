@@ -16,8 +16,7 @@ const SYSTEM_NAMES = new Set([
   'desktop.ini',
 ])
 
-const isHiddenEntry = ({ name, hidden }) =>
-  Boolean(hidden) || name.startsWith('.') || SYSTEM_NAMES.has(name.toLowerCase())
+export const isHiddenName = (name) => name.startsWith('.') || SYSTEM_NAMES.has(name.toLowerCase())
 
 /**
  * @typedef {object} Listing
@@ -40,7 +39,7 @@ export function createListing(path, driverEntries) {
   for (const entry of driverEntries) {
     const { name, isDir, size, modifiedAt, inode = '' } = entry
     if (!isValidName(name)) continue
-    const isHidden = isHiddenEntry(entry)
+    const isHidden = Boolean(entry.hidden) || isHiddenName(name)
     entriesByName.set(name, { nameHash: hashText(name), name, isDir, isHidden, size, modifiedAt })
     checksumParts.push(name, Number(isDir), Number(isHidden), size, modifiedAt, inode)
   }

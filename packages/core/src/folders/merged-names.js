@@ -24,8 +24,8 @@ export async function buildBreadcrumb(rootName, landingPath, { isMergeEnabled, l
   const segments = []
   for (const [index, crumb] of crumbs.entries()) {
     const parentSummary = summaries.get(crumbs[index - 1]?.path)
-    if (isMergeEnabled && parentSummary?.onlySubdirectory === crumb.name)
-      segments.at(-1).push(crumb)
+    const isOnlyEntry = parentSummary?.onlySubdirectory === crumb.name
+    if (isMergeEnabled && isOnlyEntry) segments.at(-1).push(crumb)
     else segments.push([crumb])
   }
   return segments

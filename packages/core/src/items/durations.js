@@ -12,8 +12,9 @@ export function createDurations({ db, events }) {
        RETURNING itemId`,
       [item.id, item.rootId, item.modifiedAt, durationMs],
     )
-    if (changedRows.length > 0)
+    if (changedRows.length > 0) {
       events.emit({ type: 'item', itemId: item.id, patch: { durationMs } })
+    }
   }
 
   return { saveDuration }

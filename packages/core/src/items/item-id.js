@@ -1,9 +1,16 @@
 // An item's id is the hash of its root and directory, followed by the hash of its name. The shared
 // prefix keeps a directory's rows adjacent in every table, so they are read and written as a range.
+import { getBaseName, getParentPath } from '../paths.js'
 
 const HASH_LENGTH = 16
 
 export const getDirectoryId = (rootId, path) => hashText(rootId + path)
+
+/** @returns {[directoryId: string, nameHash: string]} The primary key of the `items` table. */
+export const getItemKey = (rootId, path) => [
+  getDirectoryId(rootId, getParentPath(path)),
+  hashText(getBaseName(path)),
+]
 
 export const splitItemId = (itemId) => [itemId.slice(0, HASH_LENGTH), itemId.slice(HASH_LENGTH)]
 

@@ -66,6 +66,7 @@ export function createItemStore({ db, events, urls }) {
     const [directoryId, nameHash] = splitItemId(item.id)
     await db.runTransaction(async (query) => {
       await updateRows(query, 'items', { directoryId, nameHash }, { size, modifiedAt })
+      await updateRows(query, 'item_snapshots', { id: item.id }, { size, modifiedAt })
       await updateRows(query, 'directories', { id: directoryId }, { checksum: '' })
     })
     events.emit({ type: 'listings', rootId: item.rootId, paths: [item.parentPath] })

@@ -4,6 +4,7 @@ const USER_DATA_TABLES = ['favorites', 'ratings', 'history', 'resume_positions',
 
 /**
  * Runs `write` in a transaction that also saves the snapshot that its rows reference.
+ * Writes nothing if `item` was deleted with its root after the caller loaded it.
  *
  * @param {import('../storage/database.js').LibraryDatabase} db
  * @param {import('../records.js').Item} item
@@ -11,6 +12,11 @@ const USER_DATA_TABLES = ['favorites', 'ratings', 'history', 'resume_positions',
  */
 export function writeUserData(db, item, write) {
   return db.runTransaction(async (query) => {
+    const existingRows = await query(
+      'SELECT id FROM roots WHERE id = ? UNION ALL SELECT id FROM item_snapshots WHERE id = ?',
+      [item.rootId, item.id],
+    )
+    if (existingRows.length === 0) return
     await query(
       `INSERT INTO item_snapshots (id, rootId, parentPath, name, isDir, size, modifiedAt)
        VALUES (?, ?, ?, ?, ?, ?, ?)

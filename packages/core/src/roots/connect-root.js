@@ -3,6 +3,7 @@ import pTimeout from 'p-timeout'
 import { PleatError } from '../drivers.js'
 import { LISTING_TIMEOUT_MS } from '../limits.js'
 import { joinPath, splitPath } from '../paths.js'
+import { createGuestOnlyError } from '../smb-errors.js'
 import { foldText } from '../text.js'
 
 export const createTimeoutError = () =>
@@ -20,10 +21,7 @@ export async function connectRoot(connect, fields) {
   const client = await connect({ kind, host, port, share, domain, username, password })
   if (client.isGuest && !/^(guest|anonymous|)$/i.test(username)) {
     await client.close()
-    throw new PleatError(
-      'guest-only',
-      `${host} let “${username}” in only as a guest. Check the username, or leave it blank to connect as a guest.`,
-    )
+    throw createGuestOnlyError(username)
   }
   return client
 }

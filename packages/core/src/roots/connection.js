@@ -1,8 +1,9 @@
 // One root's connection: connects on demand, schedules requests, and reconnects once on failure.
-import { assertNotAborted, markHandled } from '../cancellation.js'
+import { assertNotAborted, markHandled, rejectOnAbort } from '../cancellation.js'
 import { PleatError } from '../drivers.js'
 import { isSameVersion } from '../items/item-store.js'
 import { createScheduler } from './scheduler.js'
+import { createVersionTracker } from './version-tracker.js'
 
 const SIGN_IN_ERROR_CODES = ['auth', 'guest-only', 'grant-revoked']
 
@@ -15,6 +16,7 @@ export const createFileChangedError = () =>
  * @typedef {object} FileReader
  * @property {import('../drivers.js').IoLimits} ioLimits
  * @property {(offset: number, length: number, options: RequestOptions) => Promise<Uint8Array>} readRange
+ * @property {() => boolean} [isOutdated] Whether the root has since reported another version.
  */
 
 /**
@@ -24,6 +26,8 @@ export const createFileChangedError = () =>
  * @param {(status: import('../records.js').RootStatus) => void} options.onStatus
  */
 export function createConnection({ basePath, openClient, onStatus }) {
+  const versionTracker = createVersionTracker()
+  const closeController = new AbortController()
   let currentSession = null
   let closeError = null
 
@@ -35,10 +39,13 @@ export function createConnection({ basePath, openClient, onStatus }) {
   }
 
   async function openSession() {
+    const connecting = openClient()
     try {
-      const client = await openClient()
+      const client = await rejectOnAbort(connecting, closeController.signal)
       return { client, scheduleRequest: createScheduler(client.ioLimits) }
     } catch (error) {
+      // Drivers cannot abort a connect, so it may still succeed after close().
+      markHandled(connecting.then((client) => client.close()))
       currentSession = null
       reportStatus(SIGN_IN_ERROR_CODES.includes(error.code) ? 'needs-sign-in' : 'unreachable')
       throw error.code === 'not-found' ? createRootMissingError(error) : error
@@ -92,28 +99,44 @@ export function createConnection({ basePath, openClient, onStatus }) {
     }
   }
 
+  async function listEntries(client, path) {
+    const entries = await client.list(resolvePath(path))
+    versionTracker.recordListing(path, entries)
+    return entries
+  }
+
+  async function statEntry(client, path) {
+    const entry = await client.stat(resolvePath(path))
+    versionTracker.recordVersion(path, entry)
+    return entry
+  }
+
   /**
-   * After a reconnect, the reader rejects with 'changed' unless the file still has this version.
+   * The reader checks the file again after a reconnect, and after a listing or `stat` has reported
+   * another version. It rejects with 'changed' unless the file still has this version.
    *
    * @param {{ path: string, size: number, modifiedAt: number }} file
    * @returns {Promise<FileReader>}
    */
   async function openFile(file) {
-    const path = resolvePath(file.path)
     let { client: verifiedClient } = await getSession()
     let latestVersion = file
+    versionTracker.recordVersion(file.path, file)
+    const isOutdated = () => versionTracker.isOutdated(file)
 
     async function readVerifiedRange(client, offset, length) {
-      if (client !== verifiedClient) {
+      const bytes = await client.readRange(resolvePath(file.path), offset, length)
+      if (client !== verifiedClient || isOutdated()) {
         verifiedClient = client
-        latestVersion = client.stat(path)
+        latestVersion = statEntry(client, file.path)
       }
       if (!isSameVersion(file, await latestVersion)) throw createFileChangedError()
-      return client.readRange(path, offset, length)
+      return bytes
     }
 
     return {
       ioLimits: verifiedClient.ioLimits,
+      isOutdated,
       readRange: (offset, length, { priority, signal }) =>
         sendRequest((client) => readVerifiedRange(client, offset, length), {
           priority,
@@ -124,12 +147,13 @@ export function createConnection({ basePath, openClient, onStatus }) {
   }
 
   return {
-    list: (path, options) => sendRequest((client) => client.list(resolvePath(path)), options),
-    stat: (path, options) => sendRequest((client) => client.stat(resolvePath(path)), options),
+    list: (path, options) => sendRequest((client) => listEntries(client, path), options),
+    stat: (path, options) => sendRequest((client) => statEntry(client, path), options),
     openFile,
     /** Pending and later requests reject with `error`. */
     close(error) {
       closeError = error
+      closeController.abort()
       discardSession(currentSession)
     },
   }

@@ -2,6 +2,7 @@
 import { z } from 'zod'
 import { createListing } from '../folders/listing.js'
 import { deleteUserData } from '../items/snapshots.js'
+import { createTaskQueue } from '../task-queue.js'
 import { applyPatch, parseInput } from '../validation.js'
 import { testRoot } from './connect-root.js'
 import { DEFAULT_SMB_PORT, smbFieldsSchema, textFieldSchema } from './smb-fields.js'
@@ -39,6 +40,9 @@ function parseRootFields(input) {
 export function createRoots(services) {
   const { db, drivers, events, rootRegistry, listingStore, crawler } = services
   const { downloads, mediaStreams, thumbnailCache } = services
+  // Edits and removals write to both secure storage and the database, so they must not interleave.
+  const enqueueChange = createTaskQueue(1)
+  const changeRoot = (rootId, change) => enqueueChange(() => change(rootRegistry.getRoot(rootId)))
 
   /** @returns {import('../records.js').Root} */
   function getRootRecord(rootId) {
@@ -85,21 +89,25 @@ export function createRoots(services) {
   }
 
   async function updateRoot(rootId, patch) {
-    const root = rootRegistry.getRoot(rootId)
     if (Object.keys(patch).every((field) => field === 'displayName')) {
-      await rootRegistry.renameRoot(root, parseInput(renameSchema, patch).displayName)
+      const { displayName } = parseInput(renameSchema, patch)
+      await changeRoot(rootId, (root) => rootRegistry.renameRoot(root, displayName))
     } else {
-      await updateConnectionFields(root, patch)
+      const testResult = await testPatch(rootRegistry.getRoot(rootId), patch)
+      await changeRoot(rootId, (root) => saveConnectionFields(root, testResult))
     }
     return getRootRecord(rootId)
   }
 
-  async function updateConnectionFields(root, patch) {
+  async function testPatch(root, patch) {
     const current = { ...root, password: await rootRegistry.getPassword(root) }
-    const { columns, password, listing } = await testInput({
-      ...applyPatch(current, patch),
-      kind: root.kind,
-    })
+    const result = await testInput({ ...applyPatch(current, patch), kind: root.kind })
+    // The root may have been renamed during the test.
+    if (patch.displayName === undefined) delete result.columns.displayName
+    return result
+  }
+
+  async function saveConnectionFields(root, { columns, password, listing }) {
     // Share names are case-insensitive.
     const isSameLocation =
       columns.share?.toLowerCase() === root.share?.toLowerCase() &&
@@ -121,11 +129,13 @@ export function createRoots(services) {
     crawler.requestAutomaticCrawl(root.id)
   }
 
-  async function removeRoot(rootId, { keepDownloads = true } = {}) {
-    const root = rootRegistry.getRoot(rootId)
+  const removeRoot = (rootId, { keepDownloads = true } = {}) =>
+    changeRoot(rootId, (root) => deleteRoot(root, { keepDownloads }))
+
+  async function deleteRoot({ id: rootId, hasPassword, passwordRef }, { keepDownloads }) {
+    if (hasPassword) await drivers.secrets.delete(passwordRef)
     crawler.stopCrawl(rootId)
     await downloads.cancelRootDownloads(rootId, { keepCompleted: keepDownloads })
-    if (root.hasPassword) await drivers.secrets.delete(root.passwordRef)
     await db.runTransaction(async (query) => {
       await deleteUserData(query, rootId)
       await deleteCachedRows(query, rootId)

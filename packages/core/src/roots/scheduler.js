@@ -4,9 +4,11 @@ import { createCancelledError } from '../cancellation.js'
 /** A lower number runs first. */
 export const Priority = { PLAYBACK: 0, BROWSING: 1, THUMBNAIL: 2, DOWNLOAD: 3, CRAWL: 4 }
 
+export const isInteractive = (priority) => priority <= Priority.BROWSING
+
 /**
- * The highest active priority may fill the window. All lower priorities share a single request
- * slot, so they take little bandwidth but never starve.
+ * The highest active priority may fill the window. Below it, browsing has one request slot, and the
+ * background priorities share one, so they take little bandwidth.
  *
  * @param {import('../drivers.js').IoLimits} ioLimits
  */
@@ -21,11 +23,13 @@ export function createScheduler({ maxReadBytes, maxConcurrentReads, maxConcurren
 
   function canStartRequest({ priority, costBytes }) {
     const topPriority = levels.findIndex((level) => level.queue.length + level.bytesInFlight > 0)
-    if (priority > topPriority) return sumBytesInFlight(levels.slice(topPriority + 1)) === 0
-
+    const isTopPriority = priority === topPriority
+    const competingLevels = isTopPriority ? levels : levels.slice(topPriority + 1)
     // Interactive requests never wait for background requests to finish.
-    const usedBytes = sumBytesInFlight(priority <= Priority.BROWSING ? [levels[priority]] : levels)
-    return usedBytes + costBytes <= windowBytes
+    const usedBytes = sumBytesInFlight(
+      isInteractive(priority) ? [levels[priority]] : competingLevels,
+    )
+    return isTopPriority ? usedBytes + costBytes <= windowBytes : usedBytes === 0
   }
 
   async function runRequest({ priority, costBytes, operation, resolve, reject }) {

@@ -8,6 +8,9 @@ import { streamRange } from './read-ahead.js'
 // A source that has been idle this long is opened again, in case its file has changed.
 const SOURCE_IDLE_TIMEOUT_MS = 60_000
 
+const isStale = ({ source, usedAt }) =>
+  source.isOutdated?.() || Date.now() - usedAt > SOURCE_IDLE_TIMEOUT_MS
+
 export function createMediaStreams({ events, sources }) {
   // Reusing a source saves every seek a database query and a `stat` round trip.
   const openSources = new LRUCache({ max: 64 })
@@ -24,9 +27,7 @@ export function createMediaStreams({ events, sources }) {
 
   async function getSource(itemId, options) {
     const cached = openSources.get(itemId)
-    if (!cached || Date.now() - cached.usedAt > SOURCE_IDLE_TIMEOUT_MS) {
-      return reopenSource(itemId, options)
-    }
+    if (!cached || isStale(cached)) return reopenSource(itemId, options)
     cached.usedAt = Date.now()
     return cached.source
   }

@@ -1,7 +1,7 @@
 // Reads a byte range as a pipeline of chunk requests, with back-pressure.
 import { markHandled } from '../cancellation.js'
 import { createFileChangedError } from '../roots/connection.js'
-import { Priority } from '../roots/scheduler.js'
+import { isInteractive } from '../roots/scheduler.js'
 
 const INITIAL_CHUNK_BYTES = 64 * 1024
 
@@ -25,12 +25,12 @@ const INITIAL_CHUNK_BYTES = 64 * 1024
 export async function* streamRange(reader, { start, end, priority, signal }) {
   const { maxReadBytes, maxConcurrentReads } = reader.ioLimits
   // Background chunks are half the size, because one may be in flight during playback.
-  const isInteractive = priority <= Priority.BROWSING
-  const maxChunkBytes = isInteractive ? maxReadBytes : Math.ceil(maxReadBytes / 2)
-  const maxPendingChunks = isInteractive ? maxConcurrentReads : maxConcurrentReads * 2
+  const isBackground = !isInteractive(priority)
+  const maxChunkBytes = isBackground ? Math.ceil(maxReadBytes / 2) : maxReadBytes
+  const maxPendingChunks = isBackground ? maxConcurrentReads * 2 : maxConcurrentReads
 
   const pendingChunks = []
-  let chunkBytes = isInteractive ? Math.min(INITIAL_CHUNK_BYTES, maxChunkBytes) : maxChunkBytes
+  let chunkBytes = isBackground ? maxChunkBytes : Math.min(INITIAL_CHUNK_BYTES, maxChunkBytes)
   let offset = start
 
   function requestChunks() {

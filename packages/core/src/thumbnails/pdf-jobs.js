@@ -14,8 +14,9 @@ export function createPdfJobs({ events, urls }) {
   /** @returns {Promise<import('../drivers.js').Jpeg>} */
   async function renderFirstPage(item, maxDimension, signal) {
     assertNotAborted(signal)
-    if (!events.hasListeners())
+    if (!events.hasListeners()) {
       throw new PleatError('failed', 'No window is open to draw the page.')
+    }
 
     const job = { item, maxDimension, isTaken: false }
     const result = new Promise((resolve, reject) => Object.assign(job, { resolve, reject }))
@@ -56,5 +57,9 @@ export function createPdfJobs({ events, urls }) {
     for (const job of findTakenJobs(itemId)) job.reject(error)
   }
 
-  return { renderFirstPage, takeJob, completeJob, failJob }
+  function close() {
+    for (const job of jobs) job.reject(createCancelledError())
+  }
+
+  return { renderFirstPage, takeJob, completeJob, failJob, close }
 }
