@@ -219,3 +219,17 @@ describe('removing a root', () => {
     assert.deepEqual(await fetchBytes((await library.openItem(item.id)).url), image)
   })
 })
+
+test('an edit does not authenticate if the stored password is lost', async (context) => {
+  const { library, root, secrets, getCalls } = await openMemoryRoot(context, [])
+  await secrets.delete(root.passwordRef)
+  await assert.rejects(library.updateRoot(root.id, { port: 4450 }), { field: 'password' })
+  assert.equal(getCalls('connect').length, 1)
+})
+
+test('a root stays usable if removing it fails', async (context) => {
+  const { library, root, secrets, openView } = await openMemoryRoot(context, [])
+  context.mock.method(secrets, 'delete', () => Promise.reject(new Error('The keyring is locked')))
+  await assert.rejects(library.removeRoot(root.id), { code: 'failed' })
+  assert.equal((await openView('/')).status, 'ok')
+})

@@ -107,10 +107,16 @@ export async function loadRootRegistry({ db, events, drivers: { connect, probeHo
       getRoot(root.id).connection.close(new PleatError('changed', 'This library was edited.'))
       registerRoot({ ...root, ...changes }, 'ok')
     },
-    /** Call after deleting the root's row. */
-    unregisterRoot(rootId) {
-      rootsById.get(rootId)?.connection.close(createRootRemovedError())
-      rootsById.delete(rootId)
+    /** Unregisters first, so that no request writes new rows. Reverts if `deleteData` rejects. */
+    async removeRoot(root, deleteData) {
+      root.connection.close(createRootRemovedError())
+      rootsById.delete(root.id)
+      try {
+        await deleteData()
+      } catch (error) {
+        registerRoot(root, root.status)
+        throw error
+      }
       events.emit({ type: 'roots' })
     },
     close() {

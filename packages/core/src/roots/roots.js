@@ -1,5 +1,6 @@
 // Adding, listing, editing and removing roots.
 import { z } from 'zod'
+import { PleatError } from '../drivers.js'
 import { createListing } from '../folders/listing.js'
 import { deleteUserData } from '../items/snapshots.js'
 import { createTaskQueue } from '../task-queue.js'
@@ -101,7 +102,12 @@ export function createRoots(services) {
 
   async function testPatch(root, patch) {
     const current = { ...root, password: await rootRegistry.getPassword(root) }
-    const result = await testInput({ ...applyPatch(current, patch), kind: root.kind })
+    const input = { ...applyPatch(current, patch), kind: root.kind }
+    // Testing with an empty password would count as a failed sign-in on the server.
+    if (input.username && input.password === null) {
+      throw new PleatError('invalid', 'Enter the password again.', { field: 'password' })
+    }
+    const result = await testInput(input)
     // The root may have been renamed during the test.
     if (patch.displayName === undefined) delete result.columns.displayName
     return result
@@ -129,22 +135,24 @@ export function createRoots(services) {
     crawler.requestAutomaticCrawl(root.id)
   }
 
-  const removeRoot = (rootId, { keepDownloads = true } = {}) =>
-    changeRoot(rootId, (root) => deleteRoot(root, { keepDownloads }))
-
-  async function deleteRoot({ id: rootId, hasPassword, passwordRef }, { keepDownloads }) {
-    if (hasPassword) await drivers.secrets.delete(passwordRef)
-    crawler.stopCrawl(rootId)
+  async function deleteRootData({ id: rootId, hasPassword, passwordRef }, { keepDownloads }) {
     await downloads.cancelRootDownloads(rootId, { keepCompleted: keepDownloads })
+    await thumbnailCache.deleteRootThumbnails(rootId)
+    if (hasPassword) await drivers.secrets.delete(passwordRef)
     await db.runTransaction(async (query) => {
       await deleteUserData(query, rootId)
       await deleteCachedRows(query, rootId)
       await query('DELETE FROM roots WHERE id = ?', [rootId])
     })
-    rootRegistry.unregisterRoot(rootId)
-    mediaStreams.discardSources()
-    for (const type of ['favorites', 'history', 'downloads']) events.emit({ type })
-    await thumbnailCache.deleteRootThumbnails(rootId)
+  }
+
+  function removeRoot(rootId, { keepDownloads = true } = {}) {
+    return changeRoot(rootId, async (root) => {
+      crawler.stopCrawl(rootId)
+      await rootRegistry.removeRoot(root, () => deleteRootData(root, { keepDownloads }))
+      mediaStreams.discardSources()
+      for (const type of ['favorites', 'history', 'downloads']) events.emit({ type })
+    })
   }
 
   return { addRoot, listRoots, probeRoots, updateRoot, removeRoot }

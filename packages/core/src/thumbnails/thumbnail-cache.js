@@ -9,7 +9,8 @@ const EVICTION_BATCH_SIZE = 32
 export const getThumbnailFileName = (itemId) => `thumbnails/${itemId}.jpg`
 
 export function createThumbnailCache({ db, drivers: { files }, settings, rootRegistry }) {
-  // Writes are serialized to keep files, rows and `totalBytes` consistent.
+  // Writes are serialized to keep files, rows and `totalBytes` consistent. A row is inserted before
+  // its file and deleted after it, so an interruption never leaves a file that no row references.
   const enqueueWrite = createTaskQueue(1)
   let totalBytes = null
   let lastUsedAt = 0
@@ -52,7 +53,6 @@ export function createThumbnailCache({ db, drivers: { files }, settings, rootReg
     if (!rootRegistry.findRoot(item.rootId)) return
     const { bytes = [], width = 0, height = 0 } = jpeg ?? {}
     await deleteThumbnails('itemId = ?', [item.id])
-    if (jpeg) await files.writeFile(getThumbnailFileName(item.id), bytes)
     await replaceRow(db.query, 'thumbnails', {
       itemId: item.id,
       rootId: item.rootId,
@@ -64,15 +64,20 @@ export function createThumbnailCache({ db, drivers: { files }, settings, rootReg
       usedAt: getNextUsedAt(),
     })
     totalBytes += bytes.length
+    if (jpeg) await files.writeFile(getThumbnailFileName(item.id), bytes)
     await evictThumbnails()
   }
 
   async function deleteThumbnails(condition, params) {
     await loadTotalBytes()
-    const sql = `DELETE FROM thumbnails WHERE ${condition} RETURNING itemId, byteCount`
-    const rows = await db.query(sql, params)
-    for (const { byteCount } of rows) totalBytes -= byteCount
+    const rows = await db.query(
+      `SELECT itemId, byteCount FROM thumbnails WHERE ${condition}`,
+      params,
+    )
+    if (rows.length === 0) return
     for (const { itemId } of rows) await files.removeFile(getThumbnailFileName(itemId))
+    await db.query(`DELETE FROM thumbnails WHERE ${condition}`, params)
+    for (const { byteCount } of rows) totalBytes -= byteCount
   }
 
   async function evictThumbnails() {
