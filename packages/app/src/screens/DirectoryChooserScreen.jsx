@@ -19,6 +19,9 @@ const ERROR_TITLES = { denied: ACCESS_DENIED_TITLE, 'not-found': 'Folder not fou
 
 const getErrorTitle = (error) => ERROR_TITLES[error?.code] ?? 'Can’t use this folder'
 
+const getErrorMessage = ({ code, message }) =>
+  code === 'denied' ? 'Your account can’t read this folder. Choose another one.' : message
+
 export function DirectoryChooserScreen({ navigation, route }) {
   const library = useLibrary()
   const device = useDevice()
@@ -74,7 +77,7 @@ export function DirectoryChooserScreen({ navigation, route }) {
           returnKeyType="go"
           onSubmitEditing={() => openDirectory({ path: pathText })}
         />
-        {error && <Banner title={getErrorTitle(error)} message={error.message} />}
+        {error && <Banner title={getErrorTitle(error)} message={getErrorMessage(error)} />}
         <View className="flex-1 overflow-hidden rounded-2xl bg-card">
           {choices ? (
             <DirectoryList
