@@ -1,4 +1,5 @@
 // The `Pdf` player of all three entries. Only a phone uses the web view options set here.
+import { Platform } from 'react-native'
 import PdfDomView from './PdfDomView.jsx'
 
 const MIN_CHROME_VERSION = 125
@@ -9,8 +10,9 @@ const REPORT_USER_AGENT_SCRIPT = `window.ReactNativeWebView.postMessage(
 );`
 
 const WEB_VIEW_OPTIONS = {
-  // react-native-webview, unlike Expo's own web view, lets a file:// page read its assets.
-  useExpoDOMWebView: false,
+  // On iOS, Expo's web view does not let a file:// page read its assets. On Android,
+  // react-native-webview injects the initial props after the page has tried to read them.
+  useExpoDOMWebView: Platform.OS === 'android',
   injectedJavaScript: REPORT_USER_AGENT_SCRIPT,
   contentInsetAdjustmentBehavior: 'never',
   scrollEnabled: false,

@@ -1,6 +1,7 @@
 // The viewers on React Native's renderer, with its gesture handlers and Expo's web view bridge.
 import { QueryClient } from '@tanstack/react-query'
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler'
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
 import { isWorkletFunction } from 'react-native-worklets'
@@ -10,8 +11,9 @@ import { PlatformProvider } from '../../src/PlatformProvider.jsx'
 import { ImageViewerScreen } from '../../src/viewers/image/ImageViewerScreen.jsx'
 import { PdfReaderScreen } from '../../src/viewers/pdf/PdfReaderScreen.jsx'
 
+jest.mock('@expo/dom-webview', () => ({ WebView: 'ExpoWebView' }))
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }))
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('react-native-webview', () => ({ WebView: 'CommunityWebView' }))
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   default: () => ({ url: 'http://localhost/' }),
 }))
@@ -101,6 +103,7 @@ describe('Image Viewer', () => {
 })
 
 describe('PDF Reader', () => {
+  const WEB_VIEW_TYPE = Platform.select({ android: 'ExpoWebView', ios: 'CommunityWebView' })
   const IOS_USER_AGENT =
     'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15'
   const getAndroidUserAgent = (version) =>
@@ -109,9 +112,14 @@ describe('PDF Reader', () => {
   beforeEach(() => renderViewer(PdfReaderScreen, { item: createItem('book.pdf', 'pdf') }))
 
   const emitWebViewEvent = (name, event) =>
-    act(async () => screen.UNSAFE_getByType('WebView').props[name](event))
+    act(async () => screen.UNSAFE_getByType(WEB_VIEW_TYPE).props[name](event))
   const postMessage = (type, data) =>
     emitWebViewEvent('onMessage', { nativeEvent: { data: JSON.stringify({ type, data }) } })
+
+  test(`passes the document to ${WEB_VIEW_TYPE} as an initial prop`, () => {
+    const { initialProps } = screen.UNSAFE_getByType(WEB_VIEW_TYPE).props.injectedJavaScriptObject
+    expect(initialProps.props.url).toBe('http://127.0.0.1/book.pdf')
+  })
 
   test('shows the stored spread once the web view has loaded the document', async () => {
     const args = [{ type: 'loaded', pageCount: 6 }]
