@@ -15,6 +15,8 @@ const REQUEST_TIMEOUT_MS = 30_000
 const PROBE_TIMEOUT_MS = 3000
 const SHARE_UNAVAILABLE_MESSAGE =
   'The server has no shared folder with this name, or this account is not allowed to open it.'
+const LOCAL_NETWORK_DENIED_MESSAGE =
+  'Pleat is not allowed to use the local network. Turn on Local Network for Pleat in the Settings app.'
 
 const isNtStatus = (code) => /^0x[0-9A-F]{8}$/.test(code)
 
@@ -35,6 +37,8 @@ function translateConnectError(cause, username) {
       return createShareNotFoundError()
     case 'share-unavailable':
       return new PleatError('share-not-found', SHARE_UNAVAILABLE_MESSAGE, { cause })
+    case 'local-network-denied':
+      return new PleatError('unreachable', LOCAL_NETWORK_DENIED_MESSAGE, { cause })
     default:
       return translateError(cause)
   }
