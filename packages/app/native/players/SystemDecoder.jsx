@@ -98,7 +98,8 @@ export function SystemDecoder({ ref, onEvent }) {
       disableAudioSessionManagement
       // An AirPlay receiver cannot reach the loopback URL.
       allowsExternalPlayback={false}
-      preventsDisplaySleepDuringVideoPlayback={false}
+      // On iOS, VLCKit cancels the app's keep-awake when it closes the previous video.
+      preventsDisplaySleepDuringVideoPlayback={Platform.OS === 'ios'}
       selectedAudioTrack={selection.audio}
       selectedTextTrack={selection.subtitle}
       onLoad={handleLoad}

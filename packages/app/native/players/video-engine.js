@@ -62,8 +62,7 @@ export function createVideoEngine({ mediaSession, silenceServer, onEvent, onDeco
     mediaSession,
     silenceServer,
     onCommand: runRemoteCommand,
-    // On iOS, libVLC deactivates the audio session when it closes a source. That interrupts the
-    // silent track while the next source opens, and must not pause it.
+    // The silent track also reports 'paused' while it loads, which must not pause a new source.
     onInterruption: (isPaused) => phase === 'ready' && setPaused(isPaused),
     onProxyError: handleFailure,
   })
