@@ -27,6 +27,12 @@ describe('Kotlin SMB client', requirePrograms('smbd'), () => {
     assert.equal(await probeHost(target.host, target.port), false)
   })
 
+  it('reports a closed port as a refused connection', async (t) => {
+    const { samba, target } = await startTestBackend(t)
+    await samba.kill()
+    await assert.rejects(connectShare(target), /cannot be reached on this port/)
+  })
+
   it('is tested with the smbj version that Gradle builds with', () => {
     const [, expected] = /smbj:([\d.]+)/.exec(
       readText('../../packages/app/modules/smb/android/build.gradle'),
