@@ -107,6 +107,11 @@ describe('Android project', () => {
     const style = resources.string.find(({ $ }) => $.name === 'expo_system_ui_user_interface_style')
     assert.equal(style._, 'dark')
   })
+
+  it('enables night mode before the activity starts', () => {
+    const sourcePath = resolvePath('android/app/src/main/java/app/pleat/viewer/MainApplication.kt')
+    assert.match(readFileSync(sourcePath, 'utf8'), /setDefaultNightMode\(.*MODE_NIGHT_YES\)/)
+  })
 })
 
 describe('iOS project', () => {
