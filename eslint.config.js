@@ -86,6 +86,10 @@ export default defineConfig([
   { files: ['packages/core/src/**'], rules: border(SCAFFOLDING, NODE, PLATFORM) },
   { files: ['packages/app/src/**'], rules: border(SCAFFOLDING, NODE, PHONE_ONLY) },
   { files: ['packages/app/native/**'], rules: border(SCAFFOLDING, NODE) },
-  { files: ['packages/app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['packages/app/test/**'],
+    ignores: ['packages/app/test/node/**'],
+    languageOptions: { globals: globals.jest },
+  },
   { files: ['test/e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
 ])

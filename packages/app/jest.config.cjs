@@ -30,6 +30,8 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
+  // These need no React Native, so node:test runs them once.
+  testPathIgnorePatterns: ['<rootDir>/test/node/'],
   resolver: 'react-native-worklets/jest/resolver.js',
   // These packages export nothing for `require`, which Jest resolves every import with.
   moduleNameMapper: {

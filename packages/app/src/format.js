@@ -48,6 +48,10 @@ export const formatTimeAgo = (timestamp) =>
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`
 
+/** Returns "2 of 1,200" for the 0-based `index` 1. */
+export const formatListPosition = (index, count) =>
+  `${(index + 1).toLocaleString('en-US')} of ${count.toLocaleString('en-US')}`
+
 /** Returns a file's size, a directory's entry count, or null if that count is unknown. */
 export function formatItemSize({ isDir, size, childCount }) {
   if (!isDir) return formatBytes(size)

@@ -35,8 +35,9 @@
  */
 
 /**
- * Holds the whole queue and advances through it, also on lock-screen commands, so that playback
- * continues while the phone is locked. It never skips a track that fails.
+ * Holds a window of the queue around the current track, which the caller moves with `reorderQueue`.
+ * It advances through that window, also on lock-screen commands, so that playback continues while
+ * the phone is locked. It never skips a track that fails.
  *
  * @typedef {object} AudioEngine
  * @property {(queue: MediaSource[], index: number, positionMs: number) => Promise<void>} loadQueue
@@ -69,8 +70,11 @@
  * @typedef {{ type: 'state', state: 'loading' | 'playing' | 'paused' }
  *   | { type: 'progress', positionMs: number, durationMs: number | null }
  *   | { type: 'ended' }
+ *   | { type: 'remote', command: 'play' }
  *   | { type: 'error', code: string, message: string }} EngineEvent
- *   'progress' fires about every 250 ms. `code` is one of core's error codes.
+ *   'progress' fires about every 250 ms. `code` is one of core's error codes. 'ended' and 'error'
+ *   precede the 'paused' state that they cause. After either, an engine handles the lock screen's
+ *   Play by reloading its source, or delegates it with a 'remote' event.
  */
 
 /**

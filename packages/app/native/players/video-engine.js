@@ -172,8 +172,8 @@ export function createVideoEngine({ mediaSession, silenceServer, onEvent, onDeco
 
   function handleError(event) {
     closeDecoder('failed')
-    updateStatus({ isPaused: true })
     onEvent(event)
+    updateStatus({ isPaused: true })
   }
 
   /** Handles a rejected native call. */

@@ -1,4 +1,6 @@
 // Builds the playback controller over a mock library and mock engines, whose events tests emit.
+// Both node:test and Jest import this, so it takes `fn` from the package instead of a global.
+import { fn } from 'jest-mock'
 import { createPlaybackController } from '../../src/playback/state/playback-controller.js'
 
 export const DURATION_MS = 200_000
@@ -20,16 +22,16 @@ export const createItems = (kind, count) =>
 const createUrls = (itemId) => ({ url: `/media/${itemId}`, previewUrl: `/preview/${itemId}` })
 
 const createAsyncMocks = (names) =>
-  Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]))
+  Object.fromEntries(names.map((name) => [name, fn(async () => {})]))
 
 export const createMockLibrary = (savedPositions = {}) => ({
-  openItem: jest.fn(async (id) => ({ ...createUrls(id), positionMs: savedPositions[id] ?? null })),
-  getMediaUrls: jest.fn(async (ids) => ids.map(createUrls)),
-  getReadError: jest.fn(async () => null),
-  saveProgress: jest.fn(async () => {}),
-  readTag: jest.fn(async (id) => ({ title: `Title of ${id}`, artist: 'Artist', album: 'Album' })),
-  listSubtitles: jest.fn(async () => []),
-  readSubtitles: jest.fn(async (id) => [{ startMs: 0, endMs: 1000, text: `Cue of ${id}` }]),
+  openItem: fn(async (id) => ({ ...createUrls(id), positionMs: savedPositions[id] ?? null })),
+  getMediaUrls: fn(async (ids) => ids.map(createUrls)),
+  getReadError: fn(async () => null),
+  saveProgress: fn(async () => {}),
+  readTag: fn(async (id) => ({ title: `Title of ${id}`, artist: 'Artist', album: 'Album' })),
+  listSubtitles: fn(async () => []),
+  readSubtitles: fn(async (id) => [{ startMs: 0, endMs: 1000, text: `Cue of ${id}` }]),
 })
 
 export function createMockAudioEngine() {
@@ -38,12 +40,12 @@ export function createMockAudioEngine() {
     ...createAsyncMocks(['play', 'pause', 'seekTo', 'stop', 'setRepeatMode', 'updateMetadata']),
     queue: [],
     emitEvent: (event) => listeners.forEach((listener) => listener(event)),
-    loadQueue: jest.fn(async (queue, index) => {
+    loadQueue: fn(async (queue, index) => {
       engine.queue = queue
       startTrack(index)
     }),
-    reorderQueue: jest.fn(async (queue) => (engine.queue = queue)),
-    skipToIndex: jest.fn(async (index) => startTrack(index)),
+    reorderQueue: fn(async (queue) => (engine.queue = queue)),
+    skipToIndex: fn(async (index) => startTrack(index)),
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
@@ -72,7 +74,7 @@ export function createHarness(savedPositions) {
   const library = createMockLibrary(savedPositions)
   const audio = createMockAudioEngine()
   const video = createMockVideoEngine()
-  const onError = jest.fn()
+  const onError = fn()
   const playback = createPlaybackController({ library, audioEngine: audio, onError })
   playback.attachVideoEngine({ current: video })
   const { getState } = playback.store

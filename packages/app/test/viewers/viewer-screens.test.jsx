@@ -64,8 +64,8 @@ describe('Image Viewer', () => {
       .UNSAFE_getAllByType(GestureDetector)
       .flatMap(({ props }) => props.gesture.toGestureArray())
 
-  test('keeps originals out of the disk cache', () => {
-    expect(screen.getByLabelText('a.jpg')).toHaveProp('cachePolicy', 'memory')
+  test('keeps originals out of the disk and memory caches', () => {
+    expect(screen.getByLabelText('a.jpg')).toHaveProp('cachePolicy', 'none')
   })
 
   test.each([

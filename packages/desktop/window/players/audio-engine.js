@@ -1,19 +1,16 @@
 // The audio engine: a queue on top of one media player.
-import { RESTART_THRESHOLD_MS } from '@pleat/app/src/playback/state/queue.js'
+import { getAdjacentIndex, RESTART_THRESHOLD_MS } from '@pleat/app/src/playback/state/queue.js'
+import { createEvents } from '@pleat/core/events'
 import { createMediaPlayer } from './media-player.js'
 
 /** @returns {import('@pleat/app/src/platform-interfaces.js').AudioEngine} */
 export function createAudioEngine(transcoder) {
   const element = document.body.appendChild(document.createElement('audio'))
   const player = createMediaPlayer({ element, transcoder, onEvent: handlePlayerEvent })
-  const listeners = new Set()
+  const { emit: emitEvent, subscribe } = createEvents()
   let queue = []
   let currentIndex = -1
   let repeatMode = 'off'
-
-  function emitEvent(event) {
-    for (const listener of listeners) listener(event)
-  }
 
   function loadTrack(index, positionMs = 0) {
     const source = queue[index]
@@ -22,27 +19,23 @@ export function createAudioEngine(transcoder) {
     player.loadSource(source, positionMs)
   }
 
-  /** Returns null past either end of a queue that does not repeat. */
-  function getAdjacentIndex(offset) {
-    const index = currentIndex + offset
-    if (repeatMode === 'all') return (index + queue.length) % queue.length
-    return index >= 0 && index < queue.length ? index : null
-  }
+  const findAdjacentIndex = (direction) =>
+    getAdjacentIndex({ items: queue, index: currentIndex }, direction, repeatMode)
 
   function handleTrackEnd() {
-    const nextIndex = getAdjacentIndex(1)
+    const nextIndex = findAdjacentIndex(1)
     if (repeatMode === 'one') player.play()
     else if (nextIndex === null) emitEvent({ type: 'ended' })
     else loadTrack(nextIndex)
   }
 
   function skipToNext() {
-    const nextIndex = getAdjacentIndex(1)
+    const nextIndex = findAdjacentIndex(1)
     if (nextIndex !== null) loadTrack(nextIndex)
   }
 
   function skipToPrevious() {
-    const previousIndex = getAdjacentIndex(-1)
+    const previousIndex = findAdjacentIndex(-1)
     const isPastThreshold = element.currentTime * 1000 > RESTART_THRESHOLD_MS
     if (previousIndex === null || isPastThreshold) player.seekTo(0)
     else loadTrack(previousIndex)
@@ -50,9 +43,9 @@ export function createAudioEngine(transcoder) {
 
   function handlePlayerEvent(event) {
     if (event.type === 'ended') handleTrackEnd()
-    else if (event.type !== 'remote') emitEvent(event)
     else if (event.command === 'next') skipToNext()
-    else skipToPrevious()
+    else if (event.command === 'previous') skipToPrevious()
+    else emitEvent(event)
   }
 
   return {
@@ -81,9 +74,6 @@ export function createAudioEngine(transcoder) {
       currentIndex = -1
       player.stop()
     },
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
+    subscribe,
   }
 }

@@ -22,7 +22,8 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
 
   const cueTrack = createCueTrack(element, (text) => onEvent({ type: 'cue', text }))
   const mediaSession = createMediaSession({
-    play,
+    // Only the listener can distinguish an end from a failed read, and has the position to retry at.
+    play: () => (loader && !hasEnded ? play() : onEvent({ type: 'remote', command: 'play' })),
     pause,
     stop: pause,
     seekto: ({ seekTime }) => seekTo(seekTime * 1000),

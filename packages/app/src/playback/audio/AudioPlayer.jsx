@@ -82,12 +82,14 @@ function AudioHeader({ item }) {
   const sourceLabel = usePlaybackState((state) => state.sourceLabel)
   return (
     <PlayerHeader item={item}>
-      <Text variant="caption" color="muted" numberOfLines={1} className="text-center">
-        Playing from
-      </Text>
-      <Text variant="label" weight="semibold" numberOfLines={1} className="text-center">
-        {sourceLabel}
-      </Text>
+      <View className="flex-1">
+        <Text variant="caption" color="muted" numberOfLines={1} className="text-center">
+          Playing from
+        </Text>
+        <Text variant="label" weight="semibold" numberOfLines={1} className="text-center">
+          {sourceLabel}
+        </Text>
+      </View>
     </PlayerHeader>
   )
 }

@@ -50,15 +50,20 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     }
   }
 
+  /** An engine that holds another item is stopped, so that the lock screen cannot resume that one. */
+  function pauseEngine() {
+    if (isEngineCurrent()) return getBackend().pause()
+    engineItemId = null
+    return getBackend().stop()
+  }
+
   async function showError({ code = 'failed', message }) {
     isOpening = false
     isReloadRequired = true
     clock.savePosition()
     store.setState({ status: 'paused', error: { code, message } })
-    // An engine that holds another item is stopped, so that the lock screen cannot resume that one.
-    if (!isEngineCurrent()) engineItemId = null
     // A failed engine may reject this too, which would only replace the more specific error.
-    await Promise.allSettled([engineItemId ? getBackend().pause() : getBackend().stop()])
+    await Promise.allSettled([pauseEngine()])
   }
 
   function setCurrentItem(queue, positionMs) {
@@ -97,22 +102,29 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     startItem(store.getState().queue, isResumePending ? null : clock.getPositionMs())
   }
 
-  /** Engines buffer ahead, so the share may be reachable again by the time a failure surfaces. */
-  async function handleReadError(error) {
+  /**
+   * Engines buffer ahead, so the share may be reachable again by the time they report a failure.
+   *
+   * @param {boolean} wasPlaying False if the lock screen or the OS had paused the engine, for
+   *   example for unplugged headphones. A restart would then play without the user's request.
+   */
+  async function handleReadError(error, wasPlaying) {
     const positionMs = clock.getPositionMs()
     const isRepeated = Math.abs(positionMs - recoveryPositionMs) < MIN_RECOVERY_DISTANCE_MS
     if (error.code !== 'unreachable' || isRepeated) return showError(error)
     recoveryPositionMs = positionMs
     if (isPausedByUser) isReloadRequired = true
-    else restartItem()
+    else if (wasPlaying) restartItem()
+    else await showError(error)
   }
 
   /** @param {{ code: string, message: string } | null} engineError Null for an end of file. */
   function handleStop(engineError) {
+    const wasPlaying = isPlayRequested(store.getState())
     runTask(async (isSuperseded) => {
       const readError = await library.getReadError(getItem().id)
       if (isSuperseded() || store.getState().error) return
-      if (readError) return handleReadError(readError)
+      if (readError) return handleReadError(readError, wasPlaying)
       if (engineError) return showError(engineError)
       isReloadRequired = true
       clock.applyEnd()
@@ -135,7 +147,7 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
       if (isSuperseded()) return
       if (readError) {
         setCurrentItem(previous.queue, previousPositionMs)
-        return handleReadError(readError)
+        return handleReadError(readError, isPlayRequested(previous))
       }
       await Promise.all([library.openItem(itemId), backends.audio.syncQueue()])
     })
@@ -144,6 +156,8 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
   function handleStateChange(status) {
     // After an error or the end, only an actual restart from the lock screen changes the status.
     if (isReloadRequired && status !== 'playing') return
+    // Reopening clears the recorded read error, which would make the real end look like a failure.
+    if (isReloadRequired) runTask(() => library.openItem(getItem().id))
     isReloadRequired = false
     store.setState({ status, error: null })
     if (status === 'paused') clock.savePosition()
@@ -171,9 +185,8 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     if (isOpening) {
       revision += 1
       store.setState({ status: 'paused' })
-    } else {
-      runTask(() => getBackend().pause())
     }
+    runTask(pauseEngine)
   }
 
   function seekTo(targetMs) {

@@ -38,6 +38,7 @@ export function createPlaybackController({ library, audioEngine, onError }) {
 
   function handleEngineEvent(event) {
     if (event.type !== 'remote') player.handleEvent(event)
+    else if (event.command === 'play') resumePlayback()
     else if (event.command === 'next') skipToNext()
     else skipToPrevious()
   }
@@ -94,11 +95,15 @@ export function createPlaybackController({ library, audioEngine, onError }) {
   }
 
   /** After the end, replays the video, or the audio queue from its first track. */
+  function resumePlayback() {
+    const { item, queue, status } = store.getState()
+    if (status === 'ended') skipToIndex(item.kind === 'video' ? queue.index : 0)
+    else player.play()
+  }
+
   function togglePlayback() {
-    const state = store.getState()
-    if (isPlayRequested(state)) player.pause()
-    else if (state.status !== 'ended') player.play()
-    else skipToIndex(state.item.kind === 'video' ? state.queue.index : 0)
+    if (isPlayRequested(store.getState())) player.pause()
+    else resumePlayback()
   }
 
   function toggleShuffle() {

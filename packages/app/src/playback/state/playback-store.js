@@ -1,5 +1,6 @@
 // The state that the player UI renders. The position is in clock.js, because it changes often.
 import { createStore } from 'zustand/vanilla'
+import { formatListPosition } from '../../format.js'
 import { createQueue, getAdjacentIndex } from './queue.js'
 
 /**
@@ -21,10 +22,7 @@ import { createQueue, getAdjacentIndex } from './queue.js'
  * @property {string} embeddedCueText
  */
 
-/** The properties that are reset for each item. */
-export const INITIAL_ITEM_STATE = {
-  status: 'loading',
-  error: null,
+export const INITIAL_VIDEO_STATE = {
   previewUrl: null,
   audioOptions: [],
   audioOptionId: null,
@@ -33,6 +31,9 @@ export const INITIAL_ITEM_STATE = {
   sidecarCues: [],
   embeddedCueText: '',
 }
+
+/** The properties that are reset for each item. */
+export const INITIAL_ITEM_STATE = { ...INITIAL_VIDEO_STATE, status: 'loading', error: null }
 
 export const CLOSED_STATE = {
   ...INITIAL_ITEM_STATE,
@@ -58,6 +59,5 @@ export const getNextItem = (state) =>
 
 export const hasNextItem = (state) => getNextItem(state) !== undefined
 
-/** Returns "2 of 1,200". */
 export const formatQueuePosition = ({ queue }) =>
-  [queue.index + 1, queue.items.length].map((count) => count.toLocaleString('en-US')).join(' of ')
+  formatListPosition(queue.index, queue.items.length)

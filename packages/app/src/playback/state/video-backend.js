@@ -1,5 +1,6 @@
 // Drives the mounted video engine, and keeps the user's track choices from one video to the next.
 import { createMediaSource } from './media-source.js'
+import { INITIAL_VIDEO_STATE } from './playback-store.js'
 import { createEmbeddedOptions, createSidecarOptions } from './track-options.js'
 
 // A sidecar shows by default, because the user put it there.
@@ -89,7 +90,8 @@ export function createVideoBackend({ library, store, onEvent, onError }) {
     if (ownRevision !== revision) return
     sidecarOptions = []
     embeddedOptions = []
-    store.setState({ previewUrl: urls.previewUrl })
+    // The previous video's tracks and sidecars can arrive while this one is opening.
+    store.setState({ ...INITIAL_VIDEO_STATE, previewUrl: urls.previewUrl })
     getEngine().loadSource(createMediaSource(item, urls.url), positionMs)
     loadSidecars(item.id).catch(onError)
   }

@@ -1,18 +1,16 @@
 // The full Video Player: the gestures, subtitles and controls that lie over VideoSurface.
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Text } from '../../components/Text.jsx'
-import { useDevice } from '../../hooks/platform.js'
+import { MediaTitle } from '../../components/MediaHeader.jsx'
 import { useSettings } from '../../hooks/queries.js'
 import { useFullScreen } from '../../hooks/use-full-screen.js'
 import { useItemLocation } from '../../hooks/use-item-location.js'
 import { useLayoutSize } from '../../hooks/use-layout-size.js'
 import { useWindowClass } from '../../hooks/use-window-class.js'
-import { showErrorToast } from '../../toast.js'
 import { LoadingIndicator } from '../controls/LoadingIndicator.jsx'
 import { PlaybackError } from '../controls/PlaybackError.jsx'
 import { PlayerHeader } from '../controls/PlayerHeader.jsx'
@@ -27,6 +25,7 @@ import { TapSurface } from './TapSurface.jsx'
 import { TrackSheet } from './TrackSheet.jsx'
 import { CenterButtons } from './TransportButtons.jsx'
 import { useControlsVisibility } from './use-controls-visibility.js'
+import { useKeepAwake } from './use-keep-awake.js'
 
 export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } }) {
   const { setExpanded } = usePlayback()
@@ -123,23 +122,9 @@ function VideoHeader({ item }) {
   const location = useItemLocation(item)
   return (
     <PlayerHeader item={item}>
-      <Text weight="semibold" role="heading" numberOfLines={1}>
-        {item.name}
-      </Text>
-      <Text variant="caption" color="soft" numberOfLines={1}>
-        {location}
-      </Text>
+      <MediaTitle title={item.name} detail={location} />
     </PlayerHeader>
   )
-}
-
-function useKeepAwake(isEnabled) {
-  const device = useDevice()
-  useEffect(() => {
-    if (!isEnabled) return
-    device.setKeepAwake(true).catch(showErrorToast)
-    return () => void device.setKeepAwake(false).catch(showErrorToast)
-  }, [device, isEnabled])
 }
 
 const styles = StyleSheet.create({

@@ -12,9 +12,11 @@ import { useImageSource } from './use-image-source.js'
 const DECODE_ERROR = { code: 'bad-file', message: 'This file is damaged, or isn’t a picture.' }
 const MAX_DETAIL_PIXELS = 20_000_000
 
-// The default cache policy would write originals from a share to disk.
 const IMAGE_PROPS = {
-  cachePolicy: 'memory',
+  // The default would write originals from a share to disk, and the iOS memory cache has no limit.
+  cachePolicy: 'none',
+  // Otherwise the request waits behind the grid's thumbnails.
+  priority: 'high',
   contentFit: 'contain',
   loading: 'eager',
   draggable: false,
@@ -46,7 +48,7 @@ function ImageContent({ item, viewport, isZoomed, onStateChange, onRetry, ...loa
       {!isDisplayed && !error && (
         <ActivityIndicator size="large" color={colors.violet} aria-label="Loading" />
       )}
-      {!isDisplayed && <OptionalImage source={item.thumbnailUrl} />}
+      {!isDisplayed && <OptionalImage source={item.thumbnailUrl} cachePolicy="memory" />}
       {isDisplayed && pixelSize && <Backdrop fittedSize={fitSize(aspectRatio, viewport)} />}
       {imageUrl && !error && (
         <Image

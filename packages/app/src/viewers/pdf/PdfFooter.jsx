@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { Slider } from '../../components/Slider.jsx'
 import { Text } from '../../components/Text.jsx'
-import { colors } from '../../theme.js'
 import { useWindowClass } from '../../hooks/use-window-class.js'
+import { colors } from '../../theme.js'
 import { getSpreadPages } from './spreads.js'
 
 /** `index` and `count` refer to spreads. In a narrow window, `children` form the last row. */

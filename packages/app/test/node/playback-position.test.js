@@ -1,5 +1,7 @@
 // Resuming, seeking and saving the position. No test advances a timer, as on a locked phone.
-import { createHarness, DURATION_MS } from './harness.js'
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
+import { createHarness, DURATION_MS } from '../playback/harness.js'
 
 const getSavedPositions = (library) =>
   library.saveProgress.mock.calls.map(([itemId, { positionMs }]) => [itemId, positionMs])
@@ -17,15 +19,17 @@ describe('resuming', () => {
     expect(audio.loadQueue).toHaveBeenCalledWith(expect.anything(), 0, 90_000)
   })
 
-  test.each([
+  for (const { kind, expectedMs } of [
     { kind: 'video', expectedMs: 90_000 },
     { kind: 'audio', expectedMs: 0 },
-  ])('the next $kind, saved at 90000, starts at $expectedMs', async ({ kind, expectedMs }) => {
-    const { startQueue, runCommand, getPositionMs } = createHarness({ [`${kind}1`]: 90_000 })
-    await startQueue(kind)
-    await runCommand('skipToNext')
-    expect(getPositionMs()).toBe(expectedMs)
-  })
+  ]) {
+    test(`the next ${kind}, saved at 90000, starts at ${expectedMs}`, async () => {
+      const { startQueue, runCommand, getPositionMs } = createHarness({ [`${kind}1`]: 90_000 })
+      await startQueue(kind)
+      await runCommand('skipToNext')
+      expect(getPositionMs()).toBe(expectedMs)
+    })
+  }
 })
 
 describe('saving', () => {
@@ -40,24 +44,28 @@ describe('saving', () => {
     ])
   })
 
-  test.each([
+  for (const event of [
     { type: 'state', state: 'paused' },
     { type: 'track', id: 'audio1' },
-  ])('happens on the event %j', async (event) => {
-    const { startQueue, emitProgress, emitEvent, library } = createHarness()
-    await startQueue('audio')
-    await emitProgress(4000)
-    await emitEvent(event)
-    expect(getSavedPositions(library)).toEqual([['audio0', 4000]])
-  })
+  ]) {
+    test(`happens on the event ${JSON.stringify(event)}`, async () => {
+      const { startQueue, emitProgress, emitEvent, library } = createHarness()
+      await startQueue('audio')
+      await emitProgress(4000)
+      await emitEvent(event)
+      expect(getSavedPositions(library)).toEqual([['audio0', 4000]])
+    })
+  }
 
-  test.each(['closePlayer', 'skipToNext', 'savePosition'])('happens on %s', async (name) => {
-    const { startQueue, emitProgress, runCommand, library } = createHarness()
-    await startQueue('video')
-    await emitProgress(4000)
-    await runCommand(name)
-    expect(getSavedPositions(library)).toEqual([['video0', 4000]])
-  })
+  for (const name of ['closePlayer', 'skipToNext', 'savePosition']) {
+    test(`happens on ${name}`, async () => {
+      const { startQueue, emitProgress, runCommand, library } = createHarness()
+      await startQueue('video')
+      await emitProgress(4000)
+      await runCommand(name)
+      expect(getSavedPositions(library)).toEqual([['video0', 4000]])
+    })
+  }
 
   test('records the duration as the position of a finished item', async () => {
     const { startQueue, emitProgress, emitEvent, library } = createHarness()
@@ -77,17 +85,19 @@ describe('saving', () => {
 })
 
 describe('seeking', () => {
-  test.each([
+  for (const testCase of [
     { positionMs: 4000, offsetMs: -10_000, expectedMs: 0 },
     { positionMs: 4000, offsetMs: 10_000, expectedMs: 14_000 },
     { positionMs: DURATION_MS - 4000, offsetMs: 10_000, expectedMs: DURATION_MS },
-  ])('by $offsetMs from $positionMs goes to $expectedMs', async (testCase) => {
-    const { startQueue, emitProgress, runCommand, video } = createHarness()
-    await startQueue('video')
-    await emitProgress(testCase.positionMs)
-    await runCommand('seekBy', testCase.offsetMs)
-    expect(video.seekTo).toHaveBeenCalledWith(testCase.expectedMs)
-  })
+  ]) {
+    test(`by ${testCase.offsetMs} from ${testCase.positionMs} goes to ${testCase.expectedMs}`, async () => {
+      const { startQueue, emitProgress, runCommand, video } = createHarness()
+      await startQueue('video')
+      await emitProgress(testCase.positionMs)
+      await runCommand('seekBy', testCase.offsetMs)
+      expect(video.seekTo).toHaveBeenCalledWith(testCase.expectedMs)
+    })
+  }
 
   test('a late report of the old position does not move the clock back', async () => {
     const { startQueue, emitProgress, runCommand, getPositionMs } = createHarness()

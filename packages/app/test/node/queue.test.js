@@ -1,4 +1,6 @@
 // The play order: shuffling, adjacent items, and the window that the audio engine holds.
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
 import {
   createQueue,
   getAdjacentIndex,
@@ -32,30 +34,28 @@ test('unshuffleQueue restores the display order at the current item', () => {
   expect(unshuffleQueue(shuffledQueue)).toEqual(expected)
 })
 
-test.each([
+for (const { index, direction, repeatMode, expected } of [
   { index: 3, direction: 1, repeatMode: 'off', expected: 4 },
   { index: 3, direction: -1, repeatMode: 'one', expected: 2 },
   { index: 7, direction: 1, repeatMode: 'off', expected: null },
   { index: 0, direction: -1, repeatMode: 'off', expected: null },
   { index: 7, direction: 1, repeatMode: 'all', expected: 0 },
   { index: 0, direction: -1, repeatMode: 'all', expected: 7 },
-])(
-  'getAdjacentIndex from $index by $direction with repeat $repeatMode is $expected',
-  ({ index, direction, repeatMode, expected }) => {
+]) {
+  test(`getAdjacentIndex from ${index} by ${direction} with repeat ${repeatMode} is ${expected}`, () => {
     expect(getAdjacentIndex(createQueue(ITEMS, index), direction, repeatMode)).toBe(expected)
-  },
-)
+  })
+}
 
-test.each([
+for (const { index, radius, repeatMode, expected } of [
   { index: 0, radius: 4, repeatMode: 'off', expected: 'abcdefgh' },
   { index: 4, radius: 2, repeatMode: 'off', expected: 'cdefg' },
   { index: 0, radius: 2, repeatMode: 'off', expected: 'abc' },
   { index: 7, radius: 2, repeatMode: 'off', expected: 'fgh' },
   { index: 0, radius: 2, repeatMode: 'all', expected: 'ghabc' },
   { index: 7, radius: 2, repeatMode: 'all', expected: 'fghab' },
-])(
-  'getQueueWindow at $index with radius $radius and repeat $repeatMode is $expected',
-  ({ index, radius, repeatMode, expected }) => {
+]) {
+  test(`getQueueWindow at ${index} with radius ${radius} and repeat ${repeatMode} is ${expected}`, () => {
     expect(getQueueWindow(createQueue(ITEMS, index), radius, repeatMode).join('')).toBe(expected)
-  },
-)
+  })
+}

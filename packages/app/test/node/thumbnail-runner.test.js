@@ -1,20 +1,27 @@
 // How PDF thumbnail jobs are sequenced, timed out and reported to core.
+import { afterEach, beforeEach, mock, test } from 'node:test'
+import { setImmediate as flushPromises } from 'node:timers/promises'
+import { expect } from 'expect'
+import { fn } from 'jest-mock'
 import { JOB_TIMEOUT_MS, startThumbnailRunner } from '../../src/viewers/pdf/thumbnail-runner.js'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
+beforeEach(() => mock.timers.enable({ apis: ['setTimeout'] }))
+afterEach(() => mock.timers.reset())
 
-const flushPromises = () => jest.advanceTimersByTimeAsync(0)
+function advanceTime(durationMs) {
+  mock.timers.tick(durationMs)
+  return flushPromises()
+}
 
 async function startRunner(itemIds) {
   const jobs = itemIds.map((itemId) => ({ itemId }))
-  const onViewChange = jest.fn()
+  const onViewChange = fn()
   const library = {
     takePdfThumbnailJob: async () => jobs.shift() ?? null,
-    failPdfThumbnailJob: jest.fn(),
-    subscribe: jest.fn(),
+    failPdfThumbnailJob: fn(),
+    subscribe: fn(),
   }
-  const runner = startThumbnailRunner({ library, onViewChange, onError: jest.fn() })
+  const runner = startThumbnailRunner({ library, onViewChange, onError: fn() })
   await flushPromises()
 
   const getView = () => onViewChange.mock.lastCall[0]
@@ -53,19 +60,21 @@ test('unmounts the view after the last job', async () => {
   expect(getView()).toBeNull()
 })
 
-test.each([
+for (const [errorCode, isPermanent] of [
   ['bad-file', true],
   ['unreachable', false],
-])('reports %s with isPermanent %s', async (errorCode, isPermanent) => {
-  const { library, finishJob } = await startRunner(['a'])
-  await finishJob({ errorCode })
-  expect(library.failPdfThumbnailJob).toHaveBeenCalledWith('a', { isPermanent })
-})
+]) {
+  test(`reports ${errorCode} with isPermanent ${isPermanent}`, async () => {
+    const { library, finishJob } = await startRunner(['a'])
+    await finishJob({ errorCode })
+    expect(library.failPdfThumbnailJob).toHaveBeenCalledWith('a', { isPermanent })
+  })
+}
 
 test('continues in a new view after a job times out', async () => {
   const { getView } = await startRunner(['a', 'b'])
   const { key } = getView()
-  await jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS)
+  await advanceTime(JOB_TIMEOUT_MS)
   expect(getView().job.itemId).toBe('b')
   expect(getView().key).not.toBe(key)
 })
@@ -73,7 +82,7 @@ test('continues in a new view after a job times out', async () => {
 test('ignores the result of a job that has timed out', async () => {
   const { getView, finishJob } = await startRunner(['a', 'b'])
   const { jobId } = getView().job
-  await jest.advanceTimersByTimeAsync(JOB_TIMEOUT_MS)
+  await advanceTime(JOB_TIMEOUT_MS)
   await finishJob({ jobId })
   expect(getView().job.itemId).toBe('b')
 })

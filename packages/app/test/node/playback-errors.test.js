@@ -1,5 +1,7 @@
 // Failed reads and unplayable files, which must never look like a finished item.
-import { createHarness, UNREACHABLE_ERROR } from './harness.js'
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
+import { createHarness, UNREACHABLE_ERROR } from '../playback/harness.js'
 
 const DECODER_ERROR = { type: 'error', code: 'unsupported', message: 'No decoder for WMA.' }
 
@@ -14,30 +16,32 @@ async function failDuringPlayback(kind, event) {
   return harness
 }
 
-describe.each([
+for (const { kind, event } of [
   { kind: 'video', event: { type: 'ended' } },
   { kind: 'video', event: DECODER_ERROR },
   { kind: 'audio', event: { type: 'ended' } },
   { kind: 'audio', event: { type: 'track', id: 'audio1' } },
-])('a failed read that the $kind engine reports as $event.type', ({ kind, event }) => {
-  test('shows the read error on the same item', async () => {
-    const { getState } = await failDuringPlayback(kind, event)
-    const expected = { item: { id: `${kind}0` }, status: 'paused', error: UNREACHABLE_ERROR }
-    expect(getState()).toMatchObject(expected)
-  })
+]) {
+  describe(`a failed read that the ${kind} engine reports as ${event.type}`, () => {
+    test('shows the read error on the same item', async () => {
+      const { getState } = await failDuringPlayback(kind, event)
+      const expected = { item: { id: `${kind}0` }, status: 'paused', error: UNREACHABLE_ERROR }
+      expect(getState()).toMatchObject(expected)
+    })
 
-  test('does not count as finished', async () => {
-    const { library } = await failDuringPlayback(kind, event)
-    expect(library.saveProgress.mock.lastCall[1].positionMs).toBe(42_000)
-  })
+    test('does not count as finished', async () => {
+      const { library } = await failDuringPlayback(kind, event)
+      expect(library.saveProgress.mock.lastCall[1].positionMs).toBe(42_000)
+    })
 
-  test('is retried at the same position', async () => {
-    const { runCommand, audio, video, getState } = await failDuringPlayback(kind, event)
-    await runCommand('retryItem')
-    const loadMock = kind === 'audio' ? audio.loadQueue : video.loadSource
-    expect([getState().error, loadMock.mock.lastCall.at(-1)]).toEqual([null, 42_000])
+    test('is retried at the same position', async () => {
+      const { runCommand, audio, video, getState } = await failDuringPlayback(kind, event)
+      await runCommand('retryItem')
+      const loadMock = kind === 'audio' ? audio.loadQueue : video.loadSource
+      expect([getState().error, loadMock.mock.lastCall.at(-1)]).toEqual([null, 42_000])
+    })
   })
-})
+}
 
 test('playback continues with no error if the share is reachable again', async () => {
   const { startQueue, emitProgress, emitEvent, library, video, getState } = createHarness()
@@ -110,4 +114,26 @@ test('the previous track is released if the next one fails to open', async () =>
   library.openItem.mockRejectedValueOnce(UNREACHABLE_ERROR)
   await runCommand('skipToNext')
   expect(audio.stop).toHaveBeenCalledTimes(1)
+})
+
+test('a read that fails after the lock screen paused does not start playback', async () => {
+  const { startQueue, emitEvent, library, video } = createHarness()
+  await startQueue('video')
+  await emitEvent({ type: 'state', state: 'paused' })
+  library.getReadError.mockResolvedValueOnce(UNREACHABLE_ERROR)
+  await emitEvent(DECODER_ERROR)
+  expect(video.loadSource).toHaveBeenCalledTimes(1)
+})
+
+test('a remote Play after a failed read retries at the same position', async () => {
+  const { emitEvent, video } = await failDuringPlayback('video', DECODER_ERROR)
+  await emitEvent({ type: 'remote', command: 'play' })
+  expect(video.loadSource).toHaveBeenLastCalledWith(expect.anything(), 42_000)
+})
+
+test('an item that its engine reloads after a failed read is reopened', async () => {
+  const { emitEvent, library } = await failDuringPlayback('audio', DECODER_ERROR)
+  library.openItem.mockClear()
+  await emitEvent({ type: 'state', state: 'playing' })
+  expect(library.openItem.mock.calls).toEqual([['audio0']])
 })

@@ -1,4 +1,6 @@
 // How pages are grouped into spreads and placed side by side.
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
 import {
   getPageFrames,
   getSpreadCount,
@@ -16,7 +18,7 @@ const formatSpreads = (pageCount, layout) =>
   ).join(', ')
 
 describe('grouping', () => {
-  test.each([
+  for (const [pageCount, layout, expected] of [
     [3, SINGLE, '1, 2, 3'],
     [3, { spread: false, coverAlone: true }, '1, 2, 3'],
     [6, SPREAD, '1-2, 3-4, 5-6'],
@@ -25,15 +27,19 @@ describe('grouping', () => {
     [6, COVER_ALONE, '1, 2-3, 4-5, 6'],
     [5, COVER_ALONE, '1, 2-3, 4-5'],
     [1, COVER_ALONE, '1'],
-  ])('%i pages with %j are %s', (pageCount, layout, expected) => {
-    expect(formatSpreads(pageCount, layout)).toBe(expected)
-  })
+  ]) {
+    test(`${pageCount} pages with ${JSON.stringify(layout)} are ${expected}`, () => {
+      expect(formatSpreads(pageCount, layout)).toBe(expected)
+    })
+  }
 
-  test.each([SINGLE, SPREAD, COVER_ALONE])('with %j, a page’s spread contains it', (layout) => {
-    for (let page = 1; page <= 7; page++) {
-      expect(getSpreadPages(getSpreadIndex(page, layout), 7, layout)).toContain(page)
-    }
-  })
+  for (const layout of [SINGLE, SPREAD, COVER_ALONE]) {
+    test(`with ${JSON.stringify(layout)}, a page’s spread contains it`, () => {
+      for (let page = 1; page <= 7; page++) {
+        expect(getSpreadPages(getSpreadIndex(page, layout), 7, layout)).toContain(page)
+      }
+    })
+  }
 })
 
 describe('getPageFrames', () => {

@@ -1,5 +1,7 @@
 // The controller's commands, and how the queue advances over each engine.
-import { createHarness, createItems, flushPromises, getIds } from './harness.js'
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
+import { createHarness, createItems, flushPromises, getIds } from '../playback/harness.js'
 
 describe('one thing plays at a time', () => {
   test('a video stops the music', async () => {
@@ -23,15 +25,22 @@ describe('one thing plays at a time', () => {
     expect(video.loadSource.mock.calls.map(([source]) => source.id)).toEqual(['video2'])
   })
 
-  test.each(['closePlayer', 'togglePlayback'])(
-    '%s cancels an item that is opening',
-    async (name) => {
+  for (const name of ['closePlayer', 'togglePlayback']) {
+    test(`${name} cancels an item that is opening`, async () => {
       const { playback, runCommand, audio } = createHarness()
       playback.playItems({ items: createItems('audio', 3), index: 0 })
       await runCommand(name)
       expect(audio.loadQueue).not.toHaveBeenCalled()
-    },
-  )
+    })
+  }
+
+  test('pausing an item that is opening releases the previous one', async () => {
+    const { playback, startQueue, runCommand, audio } = createHarness()
+    await startQueue('audio')
+    playback.skipToNext()
+    await runCommand('togglePlayback')
+    expect(audio.stop).toHaveBeenCalledTimes(1)
+  })
 
   test('opening the item that is playing does not reload it', async () => {
     const { startQueue, video } = createHarness()
@@ -116,16 +125,18 @@ describe('audio', () => {
     expect(getState().item.id).toBe('audio2')
   })
 
-  test.each([
+  for (const { positionMs, expectedId } of [
     { positionMs: 2000, expectedId: 'audio0' },
     { positionMs: 4000, expectedId: 'audio1' },
-  ])('Previous at $positionMs ms starts $expectedId', async ({ positionMs, expectedId }) => {
-    const { startQueue, emitProgress, runCommand, getState, getPositionMs } = createHarness()
-    await startQueue('audio', { index: 1 })
-    await emitProgress(positionMs)
-    await runCommand('skipToPrevious')
-    expect([getState().item.id, getPositionMs()]).toEqual([expectedId, 0])
-  })
+  ]) {
+    test(`Previous at ${positionMs} ms starts ${expectedId}`, async () => {
+      const { startQueue, emitProgress, runCommand, getState, getPositionMs } = createHarness()
+      await startQueue('audio', { index: 1 })
+      await emitProgress(positionMs)
+      await runCommand('skipToPrevious')
+      expect([getState().item.id, getPositionMs()]).toEqual([expectedId, 0])
+    })
+  }
 
   test('Play after the last track starts the queue over', async () => {
     const { startQueue, emitEvent, runCommand, getState } = createHarness()
@@ -137,28 +148,32 @@ describe('audio', () => {
 })
 
 describe('video', () => {
-  test.each([
+  for (const { repeatMode, pressCount, index, expectedIds } of [
     { repeatMode: 'off', pressCount: 0, index: 0, expectedIds: ['video0', 'video1'] },
     { repeatMode: 'off', pressCount: 0, index: 2, expectedIds: ['video2'] },
     { repeatMode: 'all', pressCount: 1, index: 2, expectedIds: ['video2', 'video0'] },
     { repeatMode: 'one', pressCount: 2, index: 0, expectedIds: ['video0', 'video0'] },
-  ])('with repeat $repeatMode, plays $expectedIds', async ({ pressCount, index, expectedIds }) => {
-    const { startQueue, runCommand, emitEvent, video } = createHarness()
-    await startQueue('video', { index })
-    for (let count = 0; count < pressCount; count++) await runCommand('cycleRepeatMode')
-    await emitEvent({ type: 'ended' })
-    expect(video.loadSource.mock.calls.map(([source]) => source.id)).toEqual(expectedIds)
-  })
+  ]) {
+    test(`with repeat ${repeatMode}, plays ${expectedIds}`, async () => {
+      const { startQueue, runCommand, emitEvent, video } = createHarness()
+      await startQueue('video', { index })
+      for (let count = 0; count < pressCount; count++) await runCommand('cycleRepeatMode')
+      await emitEvent({ type: 'ended' })
+      expect(video.loadSource.mock.calls.map(([source]) => source.id)).toEqual(expectedIds)
+    })
+  }
 
-  test.each([
+  for (const { command, expectedId } of [
     { command: 'next', expectedId: 'video2' },
     { command: 'previous', expectedId: 'video0' },
-  ])('the lock screen’s $command starts $expectedId', async ({ command, expectedId }) => {
-    const { startQueue, emitEvent, video } = createHarness()
-    await startQueue('video', { index: 1 })
-    await emitEvent({ type: 'remote', command })
-    expect(video.loadSource.mock.lastCall[0].id).toBe(expectedId)
-  })
+  ]) {
+    test(`the lock screen’s ${command} starts ${expectedId}`, async () => {
+      const { startQueue, emitEvent, video } = createHarness()
+      await startQueue('video', { index: 1 })
+      await emitEvent({ type: 'remote', command })
+      expect(video.loadSource.mock.lastCall[0].id).toBe(expectedId)
+    })
+  }
 
   test('loads once the surface has mounted', async () => {
     const { playback, startQueue, video } = createHarness()

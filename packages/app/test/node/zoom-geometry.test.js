@@ -1,4 +1,6 @@
 // The geometry of zooming and panning.
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
 import {
   FIT_ZOOM,
   clampTranslation,

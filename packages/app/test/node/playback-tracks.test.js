@@ -1,6 +1,8 @@
 // A video's audio tracks, and its embedded and sidecar subtitles.
+import { test } from 'node:test'
+import { expect } from 'expect'
 import { createEmbeddedOptions } from '../../src/playback/state/track-options.js'
-import { createHarness } from './harness.js'
+import { createHarness, flushPromises } from '../playback/harness.js'
 
 const createTrack = (id, language, title = null) => ({ id, language, title })
 
@@ -21,16 +23,18 @@ async function startVideoWithSidecar() {
   return harness
 }
 
-test.each([
+for (const { tracks, expected } of [
   { tracks: [['de'], ['fre'], ['spa']], expected: ['German', 'French', 'Spanish'] },
   { tracks: [['eng', 'Commentary']], expected: ['English · Commentary'] },
   { tracks: [['eng', 'English 5.1']], expected: ['English 5.1'] },
   { tracks: [['und'], [null]], expected: ['Track 1', 'Track 2'] },
   { tracks: [['en'], ['en-GB']], expected: ['English · Track 1', 'English · Track 2'] },
-])('tracks are labelled $expected', ({ tracks, expected }) => {
-  const options = createEmbeddedOptions(tracks.map((fields) => createTrack('id', ...fields)))
-  expect(options.map(({ label }) => label)).toEqual(expected)
-})
+]) {
+  test(`tracks are labelled ${expected}`, () => {
+    const options = createEmbeddedOptions(tracks.map((fields) => createTrack('id', ...fields)))
+    expect(options.map(({ label }) => label)).toEqual(expected)
+  })
+}
 
 test('the first sidecar shows by default', async () => {
   const { getState } = await startVideoWithSidecar()
@@ -66,4 +70,15 @@ test('an unreadable sidecar is reported without stopping the video', async () =>
   await runCommand('skipToNext')
   expect(onError).toHaveBeenCalledWith(error)
   expect(getState()).toMatchObject({ error: null, subtitleOptionId: null })
+})
+
+test('a sidecar that is listed after its video was skipped does not show', async () => {
+  const { playback, startQueue, library, getState } = createHarness()
+  let resolveSidecars
+  library.listSubtitles.mockReturnValueOnce(new Promise((resolve) => (resolveSidecars = resolve)))
+  await startQueue('video')
+  playback.skipToNext()
+  resolveSidecars([{ itemId: 'video0.srt', label: 'en' }])
+  await flushPromises()
+  expect(getState()).toMatchObject({ subtitleOptions: [], sidecarCues: [] })
 })
