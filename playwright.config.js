@@ -2,6 +2,24 @@
 import { defineConfig } from '@playwright/test'
 import { findProgram } from './packages/desktop/host/programs.js'
 
+const DISABLED_FEATURES = [
+  // These start a renderer for the address bar of each context, at over a CPU second per test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's, so this repeats what affects the network or automation.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+]
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/global-setup.js',
@@ -15,6 +33,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findProgram('chromium') ?? undefined },
+    launchOptions: {
+      executablePath: findProgram('chromium') ?? undefined,
+      args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+    },
   },
 })
