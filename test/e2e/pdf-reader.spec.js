@@ -126,6 +126,22 @@ test('an encrypted PDF opens only with its password', async ({ page, openShare }
   await expectPages(page, [1])
 })
 
+test('a script in a PDF does not run', async ({ page, openShare }) => {
+  const dialogMessages = []
+  page.on('dialog', (dialog) => {
+    dialogMessages.push(dialog.message())
+    return dialog.dismiss()
+  })
+  // A viewer that supports scripts runs the named ones when it opens the document.
+  const drawPage = (document, pageNumber) =>
+    document.addNamedJavaScript(`script${pageNumber}`, 'app.alert("Script ran")')
+  await openBook({ page, openShare }, await createPdf({ pageCount: 2, drawPage }))
+  await page.keyboard.press('ArrowRight')
+  await expectPages(page, [2])
+
+  expect(dialogMessages).toEqual([])
+})
+
 test('page 1 of a 150 MB scan reads less than 5% of the file', async ({ page, openShare }) => {
   const filePath = path.join(createTemporaryDirectory(), 'scan.pdf')
   await writeScannedPdf(filePath, { pageCount: 300 })

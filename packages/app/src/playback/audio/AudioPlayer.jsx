@@ -58,7 +58,8 @@ export function AudioPlayer({ item, slide: { progress: expansion, dragGesture },
             </View>
           ) : (
             <View className="w-full max-w-[544px] flex-1 justify-center gap-5 self-center px-8 pb-4 pt-1">
-              <Artwork item={item} className="aspect-square w-full shrink" />
+              {/* On a phone, shrinking the height of a square also shrinks its width. */}
+              <Artwork item={item} className="aspect-square w-full shrink self-center" />
               <TrackControls item={item} />
             </View>
           )}

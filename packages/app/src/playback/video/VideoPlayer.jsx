@@ -61,6 +61,7 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
     if (nativeEvent.pointerType === 'mouse') showControls()
   }
 
+  const isPreviewAtCenter = isSeeking && isShort
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right }
 
   return (
@@ -86,7 +87,7 @@ export function VideoPlayer({ item, slide: { progress: expansion, dragGesture } 
             <PlaybackError error={error} />
           </View>
         )}
-        {hasCenterButtons && !error && (
+        {hasCenterButtons && !error && !isPreviewAtCenter && (
           <ControlGroup
             controls={controls}
             style={[styles.center, !isSeeking && styles.aboveScrims]}

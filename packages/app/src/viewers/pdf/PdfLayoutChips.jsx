@@ -15,7 +15,8 @@ export function PdfLayoutChips({ layout, onChange }) {
       icon={windowClass === 'large' ? icon : undefined}
       isCompact={windowClass === 'narrow'}
       isSelected={isSelected}
-      className="grow"
+      // On a phone, a growing chip in the header would expand this row over the title.
+      className={windowClass === 'narrow' ? 'grow' : ''}
       onPress={() => onChange(patch)}
     />
   )

@@ -45,6 +45,7 @@ function PdfReader({ item, onBack, onRetry }) {
   const { source, layout, page, pageCount, passwordRequest, error } = session
   const isOpen = pageCount > 0 && !error
   const isLarge = windowClass === 'large'
+  const isLargeLandscape = isLarge && width > height
   const isNarrow = windowClass === 'narrow'
   const hasControls = !isImmersive || !isOpen
 
@@ -57,7 +58,7 @@ function PdfReader({ item, onBack, onRetry }) {
   usePagerKeys({ ...paging, controlsRef })
   useKeyHandler({ Escape: () => setIsImmersive(false) }, !hasControls)
   // On a phone or tablet, full-screen mode also locks to landscape, which a reader must not force.
-  useFullScreen(!hasControls && isLarge && width > height, () => setIsImmersive(false))
+  useFullScreen(!hasControls && isLargeLandscape, () => setIsImmersive(false))
 
   const handlePdfEvent = (event) => {
     if (event.type !== 'tap') session.handlePdfEvent(event)
@@ -86,7 +87,8 @@ function PdfReader({ item, onBack, onRetry }) {
               onEvent={handlePdfEvent}
             />
           )}
-          {isOpen && isLarge && hasControls && <PagerArrows subject="page" {...paging} />}
+          {/* In portrait, the arrows would cover the page's text. */}
+          {isOpen && isLargeLandscape && hasControls && <PagerArrows subject="page" {...paging} />}
           {!hasControls && (
             <IconButton
               icon="minimize"
