@@ -30,6 +30,12 @@ describe('the media URL', () => {
     assert.equal(await response.text(), '234')
   })
 
+  test('shortens an open-ended range if the URL has "?partial"', async (context) => {
+    const { url } = await openMemoryFile(context, new Uint8Array(3_000_000))
+    const { length } = await fetchBytes(`${url}?partial`, '0-')
+    assert.equal(length, 2 * 1024 * 1024)
+  })
+
   test('responds to a range beyond the file with 416', async (context) => {
     const { url } = await openMemoryFile(context, '0123456789')
     const response = await fetch(url, { headers: { range: 'bytes=10-' } })

@@ -82,6 +82,7 @@
 /**
  * @typedef {object} MediaUrls Loopback URLs, valid until the library closes.
  * @property {string} url The file's bytes, with Range support. It ends in the file's extension.
+ *   Append "?partial" to limit each range response to 2 MiB.
  * @property {string} imageUrl The image, in a format that this device can display.
  * @property {string} previewUrl A video frame. Append "?positionMs=" and an integer.
  *

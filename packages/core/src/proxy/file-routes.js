@@ -3,11 +3,22 @@ import { getFileType } from '../items/file-types.js'
 import { Priority } from '../roots/scheduler.js'
 import { parseRangeHeader } from './range-header.js'
 
+// With "?partial", a client accepts less than its range and requests the rest when it needs it.
+// Socket buffers otherwise absorb several megabytes of each open-ended range.
+const MAX_PARTIAL_RESPONSE_BYTES = 2 * 1024 * 1024
+
+function selectRange({ headers, params }, size) {
+  const range = parseRangeHeader(headers.range, size)
+  if (range.status !== 206 || !params.has('partial')) return range
+  return { ...range, end: Math.min(range.end, range.start + MAX_PARTIAL_RESPONSE_BYTES) }
+}
+
 export function createFileRoutes({ mediaStreams }) {
-  async function serveFile({ itemId, method, headers: requestHeaders, signal }, priority) {
+  async function serveFile(request, priority) {
+    const { itemId, method, signal } = request
     const source = await mediaStreams.getSource(itemId, { priority, signal })
     const { name, size } = source.item
-    const { status, start, end } = parseRangeHeader(requestHeaders.range, size)
+    const { status, start, end } = selectRange(request, size)
 
     const headers = {
       'accept-ranges': 'bytes',

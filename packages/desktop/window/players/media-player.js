@@ -117,7 +117,6 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
 
   // Without CORS, Chromium's opaque response blocking rejects containers that it does not sniff.
   element.crossOrigin = 'anonymous'
-  element.preload = 'auto'
   // Remote playback would search the local network for cast devices.
   element.disableRemotePlayback = true
   for (const type of STATE_EVENT_TYPES) element.addEventListener(type, emitState)

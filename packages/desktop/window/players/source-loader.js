@@ -1,6 +1,6 @@
 // Connects one file to a media element by the cheapest route that decodes all selected streams:
 // directly, through the transcoder with streams copied, or through it with streams re-encoded.
-import { waitForEvent } from './dom-events.js'
+import { preloadSource } from './direct-preload.js'
 import { attachMediaBuffer } from './media-buffer.js'
 import {
   canPlayDirectly,
@@ -74,16 +74,11 @@ export function startSourceLoader(options) {
     })
   }
 
-  async function preloadDirectly(signal) {
-    element.src = url
-    element.currentTime = pendingPositionMs / 1000
-    await waitForEvent(element, ['loadeddata', 'error'], signal)
-    // Chromium skips a stream that it cannot decode, without an error event.
-    const hasVideo = !element.error && element.videoWidth > 0
-    const hasAudio = !element.error && element.webkitAudioDecodedByteCount > 0
+  async function tryDirectPlayback(signal) {
+    const decoded = await preloadSource(element, { url, positionMs: pendingPositionMs, signal })
     // The common case starts without waiting for the probe.
-    if (hasAudio && (hasVideo || !isVideoEnabled)) startDirectPlayback(signal)
-    return { hasVideo, hasAudio }
+    if (decoded.hasAudio && (decoded.hasVideo || !isVideoEnabled)) startDirectPlayback(signal)
+    return decoded
   }
 
   function startDirectPlayback(signal) {
@@ -93,10 +88,11 @@ export function startSourceLoader(options) {
 
   async function attachDirectly(signal) {
     const [preload] = await Promise.allSettled([
-      preloadDirectly(signal),
+      tryDirectPlayback(signal),
       isVideoEnabled && ensureProbed(),
     ])
     signal.throwIfAborted()
+    if (preload.status === 'rejected') throw preload.reason
     // A file that already plays does not depend on the probe, except for its track list.
     if (isReady() && !info) return
 

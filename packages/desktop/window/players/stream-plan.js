@@ -10,6 +10,8 @@ const BROWSER_AUDIO_CODECS = ['AAC', 'MP3', 'FLAC', 'OPUS', 'VORBIS']
  * @typedef {Record<'video' | 'audio' | 'subtitle', StreamInfo | null>} Selection
  */
 
+export const formatMimeType = (codecs) => `video/mp4; codecs="${codecs.join(',')}"`
+
 /** @returns {Selection} */
 export function selectDefaultStreams({ video, audioTracks }, { isVideoEnabled }) {
   return {
@@ -40,7 +42,6 @@ export function canPlayDirectly({ audioTracks }, { video, audio }, decoded) {
  * @returns {{ mimeType: string, tracks: object }} `tracks` is part of a StreamRequest.
  */
 export function planStream({ video, audio, subtitle }, canCopyType) {
-  const formatMimeType = (codecs) => `video/mp4; codecs="${codecs.join(',')}"`
   const planTrack = ({ index, mimeCodec }) => ({
     index,
     isCopied: mimeCodec !== null && canCopyType(formatMimeType([mimeCodec])),
