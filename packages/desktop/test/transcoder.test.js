@@ -19,6 +19,7 @@ import { createTemporaryDirectory } from '../../../test/support/temporary-direct
 import { waitUntil } from '../../../test/support/wait-until.js'
 import { listen } from '../host/drivers/listen.js'
 import { decodePackets, encodePacket, TIMESTAMP_OFFSET_SECONDS } from '../host/ffmpeg/protocol.js'
+import { createFfmpegRunner } from '../host/ffmpeg/runner.js'
 import { createTranscoder } from '../host/ffmpeg/transcoder.js'
 import { findProgram } from '../host/programs.js'
 import { createTranscoderClient } from '../window/players/transcoder-client.js'
@@ -102,6 +103,17 @@ describe('the transcoder', requirePrograms('ffmpeg', 'ffprobe'), () => {
       }),
     ]),
   )
+
+  test('reports a missing encoder as a problem of FFmpeg, not of the file', async (context) => {
+    const { fileServer } = await createFixture(context)
+    const run = createFfmpegRunner().runToCompletion('ffmpeg', {
+      url: fileServer.getUrl('film.mkv'),
+      signal: context.signal,
+      inputArguments: [],
+      outputArguments: ['-c:v', 'nonexistent', '-f', 'null', 'pipe:1'],
+    })
+    await assert.rejects(run, { code: 'missing-program' })
+  })
 
   describe('probe', () => {
     test('lists audio and subtitle tracks with their languages', async (context) => {

@@ -26,6 +26,14 @@ const createCancelledError = () => new PleatError('cancelled', 'The operation wa
 export const createBadFileError = (cause) =>
   new PleatError('bad-file', 'This file is damaged or is not a video or audio file.', { cause })
 
+/** Distinguishes an FFmpeg build that rejects the arguments from a file that it cannot read. */
+function createExitError(log) {
+  const cause = new Error(log)
+  if (!/Unrecognized option '|Unknown encoder '/.test(log)) return createBadFileError(cause)
+  const message = 'This needs FFmpeg 5.1 or newer, with libx264. Update it, then reopen Pleat.'
+  return new PleatError('missing-program', message, { cause })
+}
+
 /**
  * @typedef {{ ffmpeg: string | null, ffprobe: string | null }} ProgramPaths Null if not installed.
  *
@@ -90,7 +98,7 @@ export function createFfmpegRunner(
     async function waitForExit() {
       const exitCode = await new Promise((resolve) => child.once('close', resolve))
       signal.removeEventListener('abort', cancelRun)
-      if (exitCode !== 0) error ??= createBadFileError(new Error(log))
+      if (exitCode !== 0) error ??= createExitError(log)
       const outcome = { error, log }
       await relay.close()
       activeRuns.delete(run)
