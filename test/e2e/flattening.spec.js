@@ -72,6 +72,15 @@ test.describe('on a share', () => {
     await expect(getButton(getBreadcrumb(page), 'Media')).not.toBeInViewport()
   })
 
+  test('a vertical mouse wheel scrolls the breadcrumb', async ({ page }) => {
+    await openEntries(page, DEEP_NAMES.join(' / '))
+
+    await getButton(getBreadcrumb(page), 'Harbor at dusk').hover()
+    await page.mouse.wheel(0, -1000)
+
+    await expect(getButton(getBreadcrumb(page), 'Media')).toBeInViewport({ ratio: 1 })
+  })
+
   test('a higher threshold turns an open fork into sections', async ({ page }) => {
     await openEntries(page, 'A / B')
     await expect.poll(() => readListedNames(page)).toEqual(['C / D', 'E'])

@@ -1,10 +1,26 @@
 // Downloads, and browsing a share that is unreachable.
 import { randomBytes } from 'node:crypto'
 import { startRelay } from '../support/relay.js'
-import { getButton, getEntry, getVisibleText, openEntries, openMenu, openTab } from './browse.js'
-import { createTemporaryDirectory, expect, readSamplePhoto, test as baseTest } from './fixtures.js'
+import {
+  getButton,
+  getEntry,
+  getRadio,
+  getVisibleByTestId,
+  getVisibleText,
+  openEntries,
+  openMenu,
+  openTab,
+} from './browse.js'
+import {
+  createTemporaryDirectory,
+  expect,
+  readSamplePhoto,
+  SAMPLE_SHARE_DIRECTORY,
+  test as baseTest,
+} from './fixtures.js'
 
 const PADDING_BYTES = 20_000_000
+const ALBUM_PATH = 'Music/The Ebb Engines/Tidal Grammar/CD1'
 
 // Decoders ignore the bytes after the end of a JPEG.
 const largePhoto = Buffer.concat([readSamplePhoto('peak'), randomBytes(PADDING_BYTES)])
@@ -94,4 +110,29 @@ test('Retry clears the banner once the share is back', async ({ page, library, s
 
   await expect(page.getByRole('alert')).toBeHidden()
   await expect(getEntry(page, 'notes.txt')).toHaveCSS('opacity', '1')
+})
+
+test.describe('after a reconnection', () => {
+  test.use({ expectedConsoleErrors: /Failed to load resource/ })
+
+  test('the cover and tags that failed offline are loaded', async ({
+    page,
+    library,
+    startShare,
+  }) => {
+    const samba = await startShare({ directory: SAMPLE_SHARE_DIRECTORY })
+    await library.addRoot({ ...samba.fields, basePath: ALBUM_PATH, displayName: 'Album' })
+    await samba.kill()
+    await openEntries(page, 'Album')
+    await getRadio(page, 'Music list').click()
+    const cover = getVisibleByTestId(page, 'item-list').locator('img')
+    await expect(getButton(page, 'Shuffle')).toBeVisible()
+    await expect(cover).toHaveCount(0)
+
+    await samba.restart()
+    await library.probeRoots()
+
+    await expect(getEntry(page, 'Slack Water')).toContainText('The Ebb Engines')
+    await expect.poll(() => cover.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0)
+  })
 })

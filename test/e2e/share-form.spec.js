@@ -1,5 +1,5 @@
 // The form that adds and edits an SMB share.
-import { getButton, getEntry, getField, openEntries, openMenu } from './browse.js'
+import { getButton, getEntry, getField, getVisibleText, openEntries, openMenu } from './browse.js'
 import { createTemporaryDirectory, expect, test } from './fixtures.js'
 
 const FIELD_LABELS = {
@@ -121,6 +121,22 @@ test.describe('adding a share', () => {
     await getButton(page, 'Discard').click()
 
     await expect(getButton(page, 'Add local folder')).toBeVisible()
+  })
+
+  test('discarding during a test saves no root', async ({ page, library, startShare }) => {
+    const samba = await startShare({ directory })
+    samba.suspend()
+    await submitFields(page, samba.fields)
+
+    await getButton(page, 'Back').click()
+    await getButton(page, 'Discard').click()
+    await getButton(page, 'Add SMB share').click()
+    samba.resume()
+    // This test starts after the discarded one has resumed, so it finishes later.
+    await submitFields(page, { ...samba.fields, basePath: 'Films' })
+
+    await expect(getVisibleText(page, /media\/Films$/)).toBeVisible()
+    expect(await library.listRoots()).toMatchObject([{ basePath: '/Films' }])
   })
 })
 

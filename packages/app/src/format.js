@@ -63,6 +63,9 @@ export const formatRating = (stars) => (stars ? formatCount(stars, 'star') : 'No
 /** Joins the truthy `parts` with middle dots. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ')
 
+/** Joins the truthy `parts` into an accessible name. */
+export const joinLabelParts = (...parts) => parts.filter(Boolean).join(', ')
+
 /** Returns the upper-case extension of `fileName`, or an empty string. */
 export const getExtension = (fileName) => /.\.([^.]+)$/.exec(fileName)?.[1].toUpperCase() ?? ''
 

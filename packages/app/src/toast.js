@@ -4,7 +4,7 @@ import { create } from 'zustand'
 const TOAST_TIMEOUT_MS = 4000
 const ERROR_TIMEOUT_MS = 8000
 
-export const useToastStore = create(() => ({ toast: null, hostIds: [] }))
+export const useToastStore = create(() => ({ toast: null }))
 
 /**
  * @param {string} message
@@ -23,11 +23,4 @@ export function showErrorToast(error) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null })
-}
-
-/** A modal covers the app's toast host, so each one mounts its own and the newest one renders. */
-export function registerToastHost(hostId) {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }))
-  return () =>
-    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }))
 }

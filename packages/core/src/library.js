@@ -46,6 +46,7 @@ export async function createLibrary(drivers, { isHandheld = false } = {}) {
     listRoots: roots.listRoots,
     /** `()` → Root[]. Updates each status without authenticating. */
     probeRoots: roots.probeRoots,
+    cancelRootTests: roots.cancelRootTests,
     /** `(rootId, patch)` → Root. Any change other than `displayName` is tested before it is saved. */
     updateRoot: roots.updateRoot,
     /** `(rootId, { keepDownloads })` */

@@ -2,7 +2,7 @@
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BackButton } from './BackButton.jsx'
-import { Text } from './Text.jsx'
+import { ScreenTitle } from './ScreenTitle.jsx'
 
 export function FormScreen({ title, footer, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets()
@@ -16,9 +16,7 @@ export function FormScreen({ title, footer, children }) {
         <View className="w-full max-w-[560px] flex-1 md:max-h-[760px]">
           <View className="min-h-14 flex-row items-center px-5">
             <BackButton />
-            <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
-              {title}
-            </Text>
+            <ScreenTitle>{title}</ScreenTitle>
           </View>
           {children}
           <View className="gap-3 px-5 py-3">{footer}</View>

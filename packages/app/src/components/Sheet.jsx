@@ -16,6 +16,7 @@ import { useBreakpoint } from '../hooks/use-breakpoint.js'
 import { useKeyHandler } from '../hooks/use-key-handler.js'
 import { motion } from '../theme.js'
 import { IconButton } from './IconButton.jsx'
+import { registerOpenSheet } from './sheet-store.js'
 import { Text } from './Text.jsx'
 import { ToastHost } from './ToastHost.jsx'
 
@@ -51,7 +52,7 @@ export function Sheet({ isVisible = true, ...props }) {
     >
       <GestureHandlerRootView>
         <SheetPanel {...props} />
-        <ToastHost edge="top" />
+        <ToastHost isInSheet />
       </GestureHandlerRootView>
     </Modal>
   )
@@ -64,6 +65,7 @@ function SheetPanel({ title, header, onClose, children }) {
   const offsetY = useSharedValue(isDialog ? 0 : ENTER_OFFSET)
   useKeyHandler({ ...BLOCKED_KEY_HANDLERS, Escape: () => void onClose() })
 
+  useEffect(() => registerOpenSheet(), [])
   useEffect(() => {
     opacity.set(withTiming(1, { duration: motion.normal }))
     offsetY.set(withTiming(0, { duration: motion.normal }))

@@ -30,12 +30,16 @@ const COLOR_CLASSES = {
   bad: 'text-bad',
 }
 
+/** Android's largest font scale. iOS goes past 3, where a row has room for only a few letters. */
+export const MAX_FONT_SCALE = 2
+
 /** `className` is for layout. Size, weight and color are props, so that classes never conflict. */
 export function Text({ variant = 'body', weight, color = 'ink', className = '', ...props }) {
   const { sizeClass, defaultWeight } = VARIANTS[variant]
   const weightClass = WEIGHT_CLASSES[weight ?? defaultWeight]
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${sizeClass} ${weightClass} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />

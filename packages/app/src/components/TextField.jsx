@@ -3,15 +3,16 @@ import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { colors } from '../theme.js'
 import { IconButton } from './IconButton.jsx'
-import { Text } from './Text.jsx'
+import { MAX_FONT_SCALE, Text } from './Text.jsx'
 
 /** Pleat's inputs hold names and addresses, which the keyboard must not rewrite. */
 export const INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
   keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   placeholderTextColor: colors.muted,
-  selectionColor: colors.violet,
+  selectionColor: colors.accent,
 }
 
 /** `isInvalid` marks the field without a message, for an error that several fields share. */

@@ -1,14 +1,17 @@
 // An item's thumbnail over its type icon, which shows while it loads and if there is none.
 import { Image } from 'expo-image'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useRoot } from '../hooks/queries.js'
 import { getKindInfo } from '../kinds.js'
+import { isRootOffline } from '../roots/root-status.js'
 import { Icon } from './Icon.jsx'
 
 /** `className` or `style` sets the size and radius. `children` are drawn over the image. */
 export function Thumbnail({ item, iconSize = 22, className = '', style, children }) {
   const [failedUrl, setFailedUrl] = useState(null)
   const url = item.thumbnailUrl
+  const hasFailed = failedUrl !== null && url === failedUrl
   const isPage = item.kind === 'pdf'
 
   return (
@@ -17,7 +20,7 @@ export function Thumbnail({ item, iconSize = 22, className = '', style, children
       style={style}
     >
       <Icon name={getKindInfo(item).icon} size={iconSize} color="muted" />
-      {url && url !== failedUrl ? (
+      {url && !hasFailed ? (
         <Image
           source={url}
           recyclingKey={url}
@@ -29,9 +32,25 @@ export function Thumbnail({ item, iconSize = 22, className = '', style, children
           style={isPage ? styles.page : StyleSheet.absoluteFill}
         />
       ) : null}
+      {hasFailed && (
+        <ReconnectListener rootId={item.rootId} onReconnect={() => setFailedUrl(null)} />
+      )}
       {children}
     </View>
   )
+}
+
+/** A component and not a hook, so that only failed thumbnails subscribe to the roots. */
+function ReconnectListener({ rootId, onReconnect }) {
+  const root = useRoot(rootId)
+  const isOnline = root !== undefined && !isRootOffline(root)
+  const wasOnlineRef = useRef(isOnline)
+
+  useEffect(() => {
+    if (isOnline && !wasOnlineRef.current) onReconnect()
+    wasOnlineRef.current = isOnline
+  }, [isOnline, onReconnect])
+  return null
 }
 
 const styles = StyleSheet.create({

@@ -1,22 +1,22 @@
 // Shows the current toast above the tab bar and mini player, or at the top, clear of a sheet.
-import { useEffect, useId } from 'react'
+import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes } from '../theme.js'
-import { hideToast, registerToastHost, useToastStore } from '../toast.js'
+import { hideToast, useToastStore } from '../toast.js'
 import { Icon } from './Icon.jsx'
 import { IconButton } from './IconButton.jsx'
+import { useIsSheetOpen } from './sheet-store.js'
 import { Text } from './Text.jsx'
 import { TextButton } from './TextButton.jsx'
 
 const MARGIN = 12
 
-export function ToastHost({ edge = 'bottom' }) {
-  const hostId = useId()
+/** A modal covers the app's host, so each sheet mounts its own. */
+export function ToastHost({ isInSheet = false }) {
   const insets = useSafeAreaInsets()
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null))
-
-  useEffect(() => registerToastHost(hostId), [hostId])
+  const isCovered = useIsSheetOpen() && !isInSheet
+  const toast = useToastStore((state) => (isCovered ? null : state.toast))
 
   useEffect(() => {
     if (!toast) return
@@ -26,12 +26,14 @@ export function ToastHost({ edge = 'bottom' }) {
   }, [toast])
 
   if (!toast) return null
-  const barHeight = edge === 'bottom' ? sizes.tabBar + sizes.miniPlayer : 0
+  const position = isInSheet
+    ? { top: insets.top + MARGIN }
+    : { bottom: insets.bottom + sizes.tabBar + sizes.miniPlayer + MARGIN }
   return (
     <View
       role="alert"
       className="absolute z-50 w-[90%] max-w-md flex-row items-center gap-3 self-center rounded-xl border border-track bg-input py-1 pl-4 pr-1"
-      style={{ [edge]: insets[edge] + barHeight + MARGIN }}
+      style={position}
     >
       <Icon
         name={toast.isError ? 'alert-circle' : 'check-circle'}

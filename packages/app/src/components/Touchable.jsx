@@ -38,6 +38,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      // Android otherwise applies opacity to each child, so an icon shows through its thumbnail.
+      needsOffscreenAlphaCompositing
       {...(onLongPress && getLongPressProps(onLongPress))}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
       className={`active:opacity-70 ${FOCUS_CLASSES} ${isDisabled ? 'opacity-50' : ''} ${className}`}

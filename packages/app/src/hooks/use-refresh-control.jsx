@@ -1,18 +1,24 @@
 // Returns a pull-to-refresh control that spins until `refresh` resolves.
-import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 import { RefreshControl } from 'react-native'
 import { colors } from '../theme.js'
 import { showErrorToast } from '../toast.js'
 
 export function useRefreshControl(refresh) {
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => refresh(),
-    onError: showErrorToast,
-  })
+  const [isRefreshing, setIsRefreshing] = useState(false)
+
+  // RefreshControl retracts the spinner unless `refreshing` is set synchronously in `onRefresh`.
+  const handleRefresh = () => {
+    setIsRefreshing(true)
+    refresh()
+      .catch(showErrorToast)
+      .finally(() => setIsRefreshing(false))
+  }
+
   return (
     <RefreshControl
-      refreshing={isPending}
-      onRefresh={mutate}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       tintColor={colors.violet}
       colors={[colors.violet]}
       progressBackgroundColor={colors.input}

@@ -1,6 +1,7 @@
 // The touch target of an item in a list: a press opens it, and a long press opens its menu.
-import { createContext, Fragment, useEffect, useRef } from 'react'
+import { createContext, useEffect, useRef } from 'react'
 import { Touchable } from '../components/Touchable.jsx'
+import { joinLabelParts } from '../format.js'
 import { useItemMenu } from '../hooks/use-item-menu.js'
 import { useRequiredContext } from '../hooks/use-required-context.js'
 
@@ -36,15 +37,14 @@ export function ItemCell({ item, labelParts, isDimmable = true, className, child
     <Touchable
       ref={cellRef}
       testID="item-cell"
-      label={[...labelParts, ...statusParts].filter(Boolean).join(', ')}
+      label={joinLabelParts(...labelParts, ...statusParts)}
       onPress={handlePress}
       onLongPress={() => showItemMenu(item)}
       onFocus={() => focusTracker.recordFocus(item.id)}
       className={`${className} ${stateClasses}`}
       {...props}
     >
-      {/* The key remounts the content, which retries a thumbnail that failed while offline. */}
-      <Fragment key={isOffline}>{children}</Fragment>
+      {children}
     </Touchable>
   )
 }

@@ -5,10 +5,10 @@ import { Text } from '../components/Text.jsx'
 import { Thumbnail } from '../components/Thumbnail.jsx'
 import { useLiveItem } from '../hooks/use-live-item.js'
 import { getKindInfo } from '../kinds.js'
-import { DirectoryArt } from './DirectoryArt.jsx'
+import { DirectoryThumbnail } from './DirectoryThumbnail.jsx'
 import { HighlightedText } from './HighlightedText.jsx'
 import { ItemCell } from './ItemCell.jsx'
-import { ItemMarks } from './ItemMarks.jsx'
+import { ItemBadges } from './ItemBadges.jsx'
 
 /**
  * @param {object} props
@@ -38,7 +38,7 @@ export function ItemRow({
       className="min-h-[72px] flex-row items-center gap-3 rounded-xl px-3 py-2 web:hover:bg-white/5"
     >
       {item.isDir ? (
-        <DirectoryArt item={item} iconSize={28} className="h-14 w-14 rounded-lg" />
+        <DirectoryThumbnail item={item} iconSize={28} className="h-14 w-14 rounded-lg" />
       ) : (
         <Thumbnail item={item} className="h-14 w-14 rounded-lg" />
       )}
@@ -63,7 +63,7 @@ export function ItemRow({
         </View>
       </View>
       <View className="flex-row items-center gap-1.5">
-        <ItemMarks item={item} />
+        <ItemBadges item={item} />
         {caption ? (
           <Text variant="caption" color="soft">
             {caption}

@@ -2,7 +2,7 @@
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon.jsx'
-import { Mark } from '../components/Mark.jsx'
+import { Logo } from '../components/Logo.jsx'
 import { Text } from '../components/Text.jsx'
 import { Touchable } from '../components/Touchable.jsx'
 import { useRoots } from '../hooks/queries.js'
@@ -31,7 +31,7 @@ export function Sidebar(props) {
       }}
     >
       <View className={`h-14 flex-row items-center gap-3 ${isRail ? 'justify-center' : 'px-6'}`}>
-        <Mark size={28} />
+        <Logo size={28} />
         {!isRail && (
           <Text variant="title" weight="bold">
             Pleat

@@ -1,5 +1,6 @@
 // Adding, listing, editing and removing roots.
 import { z } from 'zod'
+import { createCancelledError } from '../cancellation.js'
 import { PleatError } from '../drivers.js'
 import { createListing } from '../folders/listing.js'
 import { deleteUserData } from '../items/snapshots.js'
@@ -44,6 +45,7 @@ export function createRoots(services) {
   // Edits and removals write to both secure storage and the database, so they must not interleave.
   const enqueueChange = createTaskQueue(1)
   const changeRoot = (rootId, change) => enqueueChange(() => change(rootRegistry.getRoot(rootId)))
+  let cancellationCount = 0
 
   /** @returns {import('../records.js').Root} */
   function getRootRecord(rootId) {
@@ -59,9 +61,16 @@ export function createRoots(services) {
     return listRoots()
   }
 
+  /** Each `addRoot` or `updateRoot` call that is still testing rejects and saves nothing. */
+  async function cancelRootTests() {
+    cancellationCount++
+  }
+
   async function testInput(input) {
+    const initialCancellationCount = cancellationCount
     const { password, ...fields } = parseRootFields(input)
     const { basePath, entries, isGuest } = await testRoot(drivers.connect, { ...fields, password })
+    if (cancellationCount !== initialCancellationCount) throw createCancelledError()
     const columns = {
       ...fields,
       basePath,
@@ -155,7 +164,7 @@ export function createRoots(services) {
     })
   }
 
-  return { addRoot, listRoots, probeRoots, updateRoot, removeRoot }
+  return { addRoot, listRoots, probeRoots, updateRoot, cancelRootTests, removeRoot }
 }
 
 async function deleteCachedRows(query, rootId) {

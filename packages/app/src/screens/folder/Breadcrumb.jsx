@@ -1,7 +1,8 @@
 // The path from the root to the landing directory. A merged segment is one pill, and each name
 // opens exactly that directory.
 import { Fragment, useRef } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
+import { HorizontalScrollView } from '../../components/HorizontalScrollView.jsx'
 import { Icon } from '../../components/Icon.jsx'
 import { Text } from '../../components/Text.jsx'
 import { Touchable } from '../../components/Touchable.jsx'
@@ -17,10 +18,8 @@ export function Breadcrumb({ view, gutter = NAME_PADDING }) {
 
   return (
     <View role="navigation" aria-label="Breadcrumb">
-      <ScrollView
+      <HorizontalScrollView
         ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
         onLayout={scrollToEnd}
         onContentSizeChange={scrollToEnd}
         contentContainerStyle={{
@@ -35,7 +34,7 @@ export function Breadcrumb({ view, gutter = NAME_PADDING }) {
             <Segment view={view} segment={segment} isFirst={index === 0} />
           </Fragment>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </View>
   )
 }
@@ -76,8 +75,7 @@ function Crumb({ view, crumb: { name, path }, color }) {
       label={name}
       aria-current={isCurrent ? 'page' : undefined}
       onPress={isAlreadyOpen ? undefined : openDirectory}
-      hitSlop={{ left: 7, right: 7 }}
-      className="min-h-11 min-w-[30px] max-w-[240px] justify-center rounded-lg px-1.5"
+      className="min-h-11 min-w-11 max-w-[240px] justify-center rounded-lg px-1.5"
     >
       <Text
         variant="label"

@@ -3,9 +3,9 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import { BackButton } from '../../components/BackButton.jsx'
 import { IconButton } from '../../components/IconButton.jsx'
+import { ScreenTitle } from '../../components/ScreenTitle.jsx'
 import { SearchButton } from '../../components/SearchEntry.jsx'
 import { SortButton } from '../../components/SortButton.jsx'
-import { Text } from '../../components/Text.jsx'
 import { usePageLayout } from '../../hooks/use-page-layout.js'
 import { useWindowClass } from '../../hooks/use-window-class.js'
 import { ListToolbar } from '../../lists/ListToolbar.jsx'
@@ -37,9 +37,7 @@ export function FolderHeader({ title, view, banner, onPrefChange, onRefresh }) {
             <ViewToolbar view={view} hasSummary={!isShort} onPrefChange={onPrefChange} />
           </>
         ) : (
-          <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
-            {title}
-          </Text>
+          <ScreenTitle>{title}</ScreenTitle>
         )}
         {/* A mouse cannot pull to refresh. */}
         {windowClass === 'large' && (

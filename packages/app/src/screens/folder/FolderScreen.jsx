@@ -1,7 +1,6 @@
 // The Folder Browser. Params: { rootId, path, exact?, highlightedItemId? }.
 import { splitPath } from '@pleat/core/paths'
-import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { StatusMessage } from '../../components/StatusMessage.jsx'
 import { useLibrary } from '../../hooks/platform.js'
@@ -13,6 +12,7 @@ import { FolderHeader } from './FolderHeader.jsx'
 import { FolderList } from './FolderList.jsx'
 import { FolderError, OfflineBanner } from './FolderStatus.jsx'
 import { useFolderView } from './use-folder-view.js'
+import { useSignInPrompt } from './use-sign-in-prompt.js'
 
 export function FolderScreen({ navigation, route }) {
   const root = useRoot(route.params.rootId)
@@ -33,15 +33,14 @@ export function FolderScreen({ navigation, route }) {
 
 function FolderBrowser({ root, params, navigation }) {
   const library = useLibrary()
-  const isFocused = useIsFocused()
   const { view, error, isOpening, reopenFolder, reloadView } = useFolderView(root, params)
   const isOffline = isRootOffline(root)
   const needsSignIn = root.status === 'needs-sign-in'
 
-  // The prompt opens by itself at the top of a root and on a new failure, but not in each cached
-  // subdirectory that the user browses after dismissing it.
-  const [isPromptDismissed, setIsPromptDismissed] = useState(needsSignIn && params.path !== '/')
-  if (isPromptDismissed && !needsSignIn) setIsPromptDismissed(false)
+  const { isPromptVisible, showPrompt, hidePrompt } = useSignInPrompt({
+    needsSignIn,
+    path: params.path,
+  })
 
   const title = splitPath((view ?? params).path).at(-1) ?? root.displayName
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
@@ -50,7 +49,7 @@ function FolderBrowser({ root, params, navigation }) {
     library
       .setFolderPref({ rootId: root.id, path: view.path, ...patch })
       .then(reloadView, showErrorToast)
-  const recoverAccess = needsSignIn ? () => setIsPromptDismissed(false) : reopenFolder
+  const recoverAccess = needsSignIn ? showPrompt : reopenFolder
 
   return (
     <>
@@ -83,11 +82,7 @@ function FolderBrowser({ root, params, navigation }) {
       )}
       {error && <FolderError root={root} error={error} onRecover={recoverAccess} />}
       {!view && !error && <StatusMessage isLoading />}
-      <ReauthorizeSheet
-        root={root}
-        isVisible={needsSignIn && isFocused && !isPromptDismissed}
-        onClose={() => setIsPromptDismissed(true)}
-      />
+      <ReauthorizeSheet root={root} isVisible={isPromptVisible} onClose={hidePrompt} />
     </>
   )
 }

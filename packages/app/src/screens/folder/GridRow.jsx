@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.jsx'
 import { Thumbnail } from '../../components/Thumbnail.jsx'
 import { formatDuration, formatItemSize } from '../../format.js'
 import { useLiveItem } from '../../hooks/use-live-item.js'
-import { DirectoryArt } from '../../lists/DirectoryArt.jsx'
+import { DirectoryThumbnail } from '../../lists/DirectoryThumbnail.jsx'
 import { ItemCell } from '../../lists/ItemCell.jsx'
 
 const MIN_COLUMN_COUNT = 3
@@ -38,13 +38,13 @@ function Tile({ item: listedItem, width }) {
       style={{ width }}
     >
       {item.isDir ? (
-        <DirectoryArt item={item} iconSize={48} className="aspect-square rounded-xl">
+        <DirectoryThumbnail item={item} iconSize={48} className="aspect-square rounded-xl">
           {entryCount && (
             <Text variant="caption" color="soft" numberOfLines={1}>
               {entryCount}
             </Text>
           )}
-        </DirectoryArt>
+        </DirectoryThumbnail>
       ) : (
         <Thumbnail item={item} iconSize={32} className="aspect-square rounded-xl">
           <TileBadges item={item} />

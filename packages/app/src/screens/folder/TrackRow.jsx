@@ -6,7 +6,7 @@ import { formatBytes, formatDuration, getTrackTitle } from '../../format.js'
 import { useTaggedItem } from '../../hooks/use-tagged-item.js'
 import { getKindInfo } from '../../kinds.js'
 import { ItemCell } from '../../lists/ItemCell.jsx'
-import { ItemMarks } from '../../lists/ItemMarks.jsx'
+import { ItemBadges } from '../../lists/ItemBadges.jsx'
 import { useCurrentItemId } from '../../playback/use-playback.js'
 import { isTrack } from './view.js'
 
@@ -37,7 +37,7 @@ export function TrackRow({ item: listedItem }) {
           {subtitle}
         </Text>
       </View>
-      <ItemMarks item={item} />
+      <ItemBadges item={item} />
       {duration && (
         <Text variant="caption" color={detailColor}>
           {duration}

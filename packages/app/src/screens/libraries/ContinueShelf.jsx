@@ -37,6 +37,7 @@ export function ContinueShelf() {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        scrollsToTop={false}
         style={{ marginHorizontal: -columnPadding }}
         contentContainerStyle={{ gap: 12, paddingHorizontal: columnPadding }}
       >

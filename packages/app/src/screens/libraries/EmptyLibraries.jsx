@@ -2,7 +2,7 @@
 import { View } from 'react-native'
 import { Button } from '../../components/Button.jsx'
 import { Footnote } from '../../components/Footnote.jsx'
-import { Mark } from '../../components/Mark.jsx'
+import { Logo } from '../../components/Logo.jsx'
 import { Text } from '../../components/Text.jsx'
 import { useWindowClass } from '../../hooks/use-window-class.js'
 
@@ -13,7 +13,7 @@ export function EmptyLibraries({ addLocalAction, addShareAction }) {
       <View className="w-full max-w-sm grow justify-center self-center pb-6 pt-2">
         {!isShort && (
           <View className="mb-6 h-32 w-32 items-center justify-center self-center rounded-full bg-accent/20">
-            <Mark size={76} />
+            <Logo size={76} />
           </View>
         )}
         <Text variant="title" role="heading" aria-level={2} className="text-center">

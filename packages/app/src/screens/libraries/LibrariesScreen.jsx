@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { Button } from '../../components/Button.jsx'
 import { IconButton } from '../../components/IconButton.jsx'
-import { Mark } from '../../components/Mark.jsx'
+import { Logo } from '../../components/Logo.jsx'
 import { MenuRow } from '../../components/MenuRow.jsx'
 import { SearchEntry } from '../../components/SearchEntry.jsx'
 import { Sheet } from '../../components/Sheet.jsx'
@@ -73,7 +73,7 @@ export function LibrariesScreen({ navigation }) {
     <BrowseScreen>
       <TabHeader
         title={hasLogo ? 'Pleat' : 'Libraries'}
-        leading={hasLogo && <Mark size={28} />}
+        leading={hasLogo && <Logo size={28} />}
         action={roots.length > 0 && addButton}
       />
       <ScrollView

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton.jsx'
 import { IconTile } from '../../components/IconTile.jsx'
 import { Text } from '../../components/Text.jsx'
 import { Touchable } from '../../components/Touchable.jsx'
-import { formatCount, formatRootAddress, joinDetails } from '../../format.js'
+import { formatCount, formatRootAddress, joinDetails, joinLabelParts } from '../../format.js'
 import { useDevice } from '../../hooks/platform.js'
 import { pushFolderScreen } from '../../navigation/actions.js'
 import { getRootIcon, getRootStatus } from '../../roots/root-status.js'
@@ -19,15 +19,15 @@ export function RootCard({ root, onShowMenu }) {
   return (
     <View className="justify-center rounded-2xl bg-card web:hover:bg-input">
       <Touchable
-        label={[root.displayName, getRootStatus(root).label, note].filter(Boolean).join(', ')}
+        label={joinLabelParts(root.displayName, getRootStatus(root).label, note)}
         onPress={() => pushFolderScreen({ rootId: root.id, path: '/' })}
         onLongPress={onShowMenu}
         className="min-h-20 flex-row items-center gap-3 rounded-2xl py-2 pl-4 pr-11"
       >
         <IconTile icon={getRootIcon(root)} size={48} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text weight="semibold" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text weight="semibold" numberOfLines={1} className="max-w-full">
               {root.displayName}
             </Text>
             <RootStatusLabel root={root} />

@@ -6,8 +6,9 @@ import { View } from 'react-native'
 import { BackButton } from '../../components/BackButton.jsx'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { Icon } from '../../components/Icon.jsx'
-import { Mark } from '../../components/Mark.jsx'
+import { Logo } from '../../components/Logo.jsx'
 import { QueryStatus } from '../../components/QueryStatus.jsx'
+import { ScreenTitle } from '../../components/ScreenTitle.jsx'
 import { Text } from '../../components/Text.jsx'
 import { Touchable } from '../../components/Touchable.jsx'
 import { joinDetails } from '../../format.js'
@@ -38,9 +39,7 @@ export function LicensesScreen() {
     <BrowseScreen>
       <View className="min-h-14 flex-row items-center" style={{ paddingHorizontal: columnPadding }}>
         <BackButton />
-        <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
-          License notices
-        </Text>
+        <ScreenTitle>License notices</ScreenTitle>
       </View>
       {query.data ? (
         <FlashList
@@ -65,7 +64,7 @@ function VersionCard() {
   return (
     <View className={`mx-3 mb-2 ${CARD_CLASSES}`}>
       <SettingHeader
-        graphic={<Mark size={22} />}
+        graphic={<Logo size={22} />}
         title={`Pleat ${version}`}
         description="Made with this open-source software"
       />

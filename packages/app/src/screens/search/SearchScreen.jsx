@@ -1,9 +1,10 @@
 // Searches the file names of all roots as the user types.
 import { useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { BackButton } from '../../components/BackButton.jsx'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { Chip } from '../../components/Chip.jsx'
+import { HorizontalScrollView } from '../../components/HorizontalScrollView.jsx'
 import { StatusMessage } from '../../components/StatusMessage.jsx'
 import { SwitchRow } from '../../components/SwitchRow.jsx'
 import { Text } from '../../components/Text.jsx'
@@ -28,59 +29,57 @@ export function SearchScreen() {
   const field = <SearchField value={text} onChangeText={setText} />
 
   return (
-    <BrowseScreen searchBar={field}>
-      <View style={padding}>
-        <View className="min-h-14 flex-row items-center">
-          <BackButton />
-          <View className="flex-1">
-            {hasSidebar ? (
-              <Text variant="display" role="heading">
-                Search
-              </Text>
-            ) : (
-              field
-            )}
+    // The window is edge-to-edge, so the keyboard does not resize it on Android either.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <BrowseScreen searchBar={field}>
+        <View style={padding}>
+          <View className="min-h-14 flex-row items-center">
+            <BackButton />
+            <View className="flex-1">
+              {hasSidebar ? (
+                <Text variant="display" role="heading">
+                  Search
+                </Text>
+              ) : (
+                field
+              )}
+            </View>
           </View>
-        </View>
-        <SwitchRow
-          label="Include folder paths"
-          isOn={includePaths}
-          onChange={setIncludePaths}
-          className="rounded-lg"
-        >
-          <Text variant="label">Include folder paths</Text>
-        </SwitchRow>
-      </View>
-      {roots.length > 0 && (
-        <View role="radiogroup" aria-label="Library">
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[padding, { gap: 8, paddingVertical: 4 }]}
+          <SwitchRow
+            label="Include folder paths"
+            isOn={includePaths}
+            onChange={setIncludePaths}
+            className="rounded-lg"
           >
-            <Chip label="All" isSelected={!rootId} onPress={() => setSelectedRootId(undefined)} />
-            {roots.map((root) => (
-              <Chip
-                key={root.id}
-                label={root.displayName}
-                isSelected={root.id === rootId}
-                onPress={() => setSelectedRootId(root.id)}
-                className="max-w-56"
-              />
-            ))}
-          </ScrollView>
+            <Text variant="label">Include folder paths</Text>
+          </SwitchRow>
         </View>
-      )}
-      {query === '' ? (
-        <StatusMessage
-          icon="search"
-          title="Find a file by name"
-          message="Type any part of a name. Search also works while a share is offline."
-        />
-      ) : (
-        <SearchResults query={query} includePaths={includePaths} rootId={rootId} />
-      )}
-    </BrowseScreen>
+        {roots.length > 0 && (
+          <View role="radiogroup" aria-label="Library">
+            <HorizontalScrollView contentContainerStyle={[padding, { gap: 8, paddingVertical: 4 }]}>
+              <Chip label="All" isSelected={!rootId} onPress={() => setSelectedRootId(undefined)} />
+              {roots.map((root) => (
+                <Chip
+                  key={root.id}
+                  label={root.displayName}
+                  isSelected={root.id === rootId}
+                  onPress={() => setSelectedRootId(root.id)}
+                  className="max-w-56"
+                />
+              ))}
+            </HorizontalScrollView>
+          </View>
+        )}
+        {query === '' ? (
+          <StatusMessage
+            icon="search"
+            title="Find a file by name"
+            message="Type any part of a name. Search also works while a share is offline."
+          />
+        ) : (
+          <SearchResults query={query} includePaths={includePaths} rootId={rootId} />
+        )}
+      </BrowseScreen>
+    </KeyboardAvoidingView>
   )
 }

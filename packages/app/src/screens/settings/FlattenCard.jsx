@@ -1,7 +1,7 @@
 // The flatten threshold, above an example that shows its effect.
 import { MAX_FLATTEN_CHILDREN } from '@pleat/core/settings'
 import { View } from 'react-native'
-import { Mark } from '../../components/Mark.jsx'
+import { Logo } from '../../components/Logo.jsx'
 import { FlattenExample } from './FlattenExample.jsx'
 import { CARD_CLASSES, SettingChoices, SettingHeader } from './SettingCard.jsx'
 
@@ -19,7 +19,7 @@ export function FlattenCard({ value, onChange }) {
   return (
     <View className={`gap-2 ${CARD_CLASSES}`}>
       <SettingHeader
-        graphic={<Mark size={24} />}
+        graphic={<Logo size={24} />}
         title="Flatten folders"
         description={describeThreshold(value)}
       />

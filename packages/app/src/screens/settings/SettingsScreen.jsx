@@ -2,7 +2,7 @@
 import { ScrollView, View } from 'react-native'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { Footnote } from '../../components/Footnote.jsx'
-import { Mark } from '../../components/Mark.jsx'
+import { Logo } from '../../components/Logo.jsx'
 import { TabHeader } from '../../components/TabHeader.jsx'
 import { useDevice, useLibrary } from '../../hooks/platform.js'
 import { useSettings } from '../../hooks/queries.js'
@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('Licenses')}
         />
         <View className="mt-3">
-          <Footnote icon={<Mark size={16} />}>Pleat {version} · No account, no tracking</Footnote>
+          <Footnote icon={<Logo size={16} />}>Pleat {version} · No account, no tracking</Footnote>
         </View>
       </ScrollView>
     </BrowseScreen>

@@ -12,6 +12,7 @@ import { FormScreen } from '../../components/FormScreen.jsx'
 import { useLibrary } from '../../hooks/platform.js'
 import { useRoot } from '../../hooks/queries.js'
 import { describeConnectionFailure } from '../../roots/connection-failures.js'
+import { showErrorToast } from '../../toast.js'
 import { ShareFields } from './ShareFields.jsx'
 
 const getDefaultValues = (root) => ({
@@ -50,10 +51,15 @@ export function ShareFormScreen({ navigation, route }) {
     setPendingBackAction(data.action)
   })
 
-  // This runs after the render that lifts the guard above.
+  // An effect, because `usePreventRemove` must be disabled before the screen can close.
   useEffect(() => {
     if (isSuccess) navigation.goBack()
   }, [isSuccess, navigation])
+
+  const discardChanges = () => {
+    library.cancelRootTests().catch(showErrorToast)
+    navigation.dispatch(pendingBackAction)
+  }
 
   const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss()
@@ -78,7 +84,7 @@ export function ShareFormScreen({ navigation, route }) {
         message="What you typed hasn’t been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        onConfirm={() => navigation.dispatch(pendingBackAction)}
+        onConfirm={discardChanges}
         onClose={() => setPendingBackAction(null)}
       />
     </FormScreen>

@@ -1,7 +1,7 @@
 // The icons that mark a row's item as a favorite or as downloaded.
 import { Icon } from '../components/Icon.jsx'
 
-export function ItemMarks({ item }) {
+export function ItemBadges({ item }) {
   return (
     <>
       {item.favorite && <Icon name="heart" size={16} color="accent" isFilled />}
