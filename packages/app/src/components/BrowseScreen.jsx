@@ -2,11 +2,14 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '../hooks/use-breakpoint.js'
+import { useBottomPadding } from '../hooks/use-page-layout.js'
 import { SearchEntry } from './SearchEntry.jsx'
+import { StatusPaddingContext } from './StatusMessage.jsx'
 
 export function BrowseScreen({ searchBar = <SearchEntry />, children }) {
   const insets = useSafeAreaInsets()
   const breakpoint = useBreakpoint()
+  const paddingBottom = useBottomPadding()
   const paddingLeft = breakpoint === 'tabs' ? insets.left : 0
 
   return (
@@ -19,7 +22,7 @@ export function BrowseScreen({ searchBar = <SearchEntry />, children }) {
           <View className="w-full max-w-[560px]">{searchBar}</View>
         </View>
       )}
-      {children}
+      <StatusPaddingContext value={paddingBottom}>{children}</StatusPaddingContext>
     </View>
   )
 }

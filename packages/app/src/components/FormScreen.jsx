@@ -1,11 +1,16 @@
-// The frame of a full-screen form. Its footer stays above the keyboard.
+// The frame of a full-screen form. Its submit button stays above the keyboard.
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useWindowClass } from '../hooks/use-window-class.js'
 import { BackButton } from './BackButton.jsx'
+import { Button } from './Button.jsx'
 import { ScreenTitle } from './ScreenTitle.jsx'
 
-export function FormScreen({ title, footer, children }) {
+/** `submitAction` holds the props of a Button. */
+export function FormScreen({ title, submitAction, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets()
+  // In landscape, a footer and the keyboard would leave no room for a field.
+  const hasFooter = useWindowClass() !== 'short'
   return (
     // The keyboard covers the bottom inset, so the offset cancels that padding.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
@@ -13,13 +18,14 @@ export function FormScreen({ title, footer, children }) {
         className="flex-1 items-center justify-center"
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
-        <View className="w-full max-w-[560px] flex-1 md:max-h-[760px]">
+        <View className="w-full max-w-[560px] flex-1 pb-3 md:max-h-[760px]">
           <View className="min-h-14 flex-row items-center px-5">
             <BackButton />
             <ScreenTitle>{title}</ScreenTitle>
+            {!hasFooter && <Button {...submitAction} isCompact />}
           </View>
           {children}
-          <View className="gap-3 px-5 py-3">{footer}</View>
+          {hasFooter && <Button {...submitAction} className="mx-5 mt-3" />}
         </View>
       </View>
     </KeyboardAvoidingView>

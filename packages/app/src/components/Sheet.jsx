@@ -35,6 +35,7 @@ const BLOCKED_KEY_HANDLERS = Object.fromEntries(
  * @param {object} props
  * @param {string} props.title The accessible name, and the heading unless `header` is given.
  * @param {import('react').ReactNode} [props.header]
+ * @param {string} [props.page] The current step. Each step starts scrolled to the top.
  * @param {boolean} [props.isVisible]
  * @param {() => void} props.onClose
  */
@@ -58,7 +59,7 @@ export function Sheet({ isVisible = true, ...props }) {
   )
 }
 
-function SheetPanel({ title, header, onClose, children }) {
+function SheetPanel({ title, header, page, onClose, children }) {
   const insets = useSafeAreaInsets()
   const isDialog = useBreakpoint() !== 'tabs'
   const opacity = useSharedValue(0)
@@ -114,7 +115,11 @@ function SheetPanel({ title, header, onClose, children }) {
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-2">
+            <ScrollView
+              key={page}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="pb-2"
+            >
               {children}
             </ScrollView>
           </View>

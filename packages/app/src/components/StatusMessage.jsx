@@ -1,9 +1,14 @@
 // A screen's loading, empty or error state, centered in the available space.
-import { ActivityIndicator, ScrollView, View } from 'react-native'
+import { createContext, useContext } from 'react'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
+import { useWindowClass } from '../hooks/use-window-class.js'
 import { colors } from '../theme.js'
 import { Button } from './Button.jsx'
 import { Icon } from './Icon.jsx'
 import { Text } from './Text.jsx'
+
+/** The padding below a message. Browse screens raise it above the mini player. */
+export const StatusPaddingContext = createContext(16)
 
 /**
  * @param {object} props
@@ -14,13 +19,15 @@ import { Text } from './Text.jsx'
  * @param {{ label: string, onPress: () => void }} [props.action] The props of a Button.
  */
 export function StatusMessage({ icon, title, message, isLoading = false, action, children }) {
+  const paddingBottom = useContext(StatusPaddingContext)
+  const isShort = useWindowClass() === 'short'
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-2 px-8 py-6"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {isLoading && <ActivityIndicator size="large" color={colors.violet} aria-label="Loading" />}
-      {icon && (
+      {icon && !isShort && (
         <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-accent/20">
           <Icon name={icon} size={28} color="violet" />
         </View>
@@ -40,3 +47,14 @@ export function StatusMessage({ icon, title, message, isLoading = false, action,
     </ScrollView>
   )
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 32,
+    paddingTop: 16,
+  },
+})

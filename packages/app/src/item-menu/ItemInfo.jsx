@@ -50,7 +50,7 @@ export function ItemInfo({ item }) {
     .filter(([, value]) => value)
     .map(([name, value]) => (
       <View key={name} className="flex-row gap-4 px-5 py-2.5">
-        <Text variant="label" weight="regular" color="muted" className="w-1/5">
+        <Text variant="label" weight="regular" color="muted" className="min-w-[20%]">
           {name}
         </Text>
         <Text selectable variant="label" weight="regular" className="min-w-0 flex-1">

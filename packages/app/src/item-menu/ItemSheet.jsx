@@ -18,7 +18,7 @@ export function ItemSheet({
 }) {
   const item = useLiveItem(listedItem)
   return (
-    <Sheet title={item.name} header={<ItemSummary item={item} />} onClose={onClose}>
+    <Sheet title={item.name} page={page} header={<ItemSummary item={item} />} onClose={onClose}>
       <View className="mb-2 h-px bg-line" />
       {page === 'info' || item.isDir ? (
         <ItemInfo item={item} />

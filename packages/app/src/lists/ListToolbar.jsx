@@ -10,7 +10,8 @@ export function ListToolbar({ summary, paddingHorizontal, children }) {
         weight="regular"
         color="soft"
         numberOfLines={1}
-        className="mr-2 shrink grow"
+        // Not `grow`: Yoga would widen a toolbar that shares its row until the breadcrumb has no room.
+        className="mr-auto shrink pr-2"
       >
         {summary}
       </Text>

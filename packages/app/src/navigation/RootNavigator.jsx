@@ -25,7 +25,7 @@ const DOCUMENT_TITLE = {
   formatter: (options) => (options?.title ? `${options.title} – Pleat` : 'Pleat'),
 }
 
-/** @param {{ onBrowseScreenChange?: (isBrowseScreen: boolean) => void }} props */
+/** @param {{ onBrowseScreenChange: (isBrowseScreen: boolean) => void }} props */
 export function RootNavigator({ onBrowseScreenChange }) {
   useKeyHandler({ Escape: goBack })
 
@@ -34,7 +34,7 @@ export function RootNavigator({ onBrowseScreenChange }) {
       ref={navigationRef}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}
-      onStateChange={(state) => onBrowseScreenChange?.(state.index === 0)}
+      onStateChange={(state) => onBrowseScreenChange(state.index === 0)}
     >
       <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -4,7 +4,6 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Banner } from '../components/Banner.jsx'
-import { Button } from '../components/Button.jsx'
 import { Footnote } from '../components/Footnote.jsx'
 import { FormScreen } from '../components/FormScreen.jsx'
 import { MenuRow } from '../components/MenuRow.jsx'
@@ -56,17 +55,12 @@ export function DirectoryChooserScreen({ navigation, route }) {
   return (
     <FormScreen
       title={root ? `Folder for ${root.displayName}` : 'Add local folder'}
-      footer={
-        <>
-          <Footnote>Pleat only reads this folder. It never changes it.</Footnote>
-          <Button
-            label="Use this folder"
-            isDisabled={pathText.trim() === ''}
-            isBusy={isPending && variables.shouldSave}
-            onPress={() => openDirectory({ path: pathText, shouldSave: true })}
-          />
-        </>
-      }
+      submitAction={{
+        label: 'Use this folder',
+        isDisabled: pathText.trim() === '',
+        isBusy: isPending && variables.shouldSave,
+        onPress: () => openDirectory({ path: pathText, shouldSave: true }),
+      }}
     >
       <View className="flex-1 gap-3 px-5 pt-2">
         <TextField
@@ -89,6 +83,7 @@ export function DirectoryChooserScreen({ navigation, route }) {
             <QueryStatus query={initialQuery} errorTitle={getErrorTitle(initialQuery.error)} />
           )}
         </View>
+        <Footnote>Pleat only reads this folder. It never changes it.</Footnote>
       </View>
     </FormScreen>
   )

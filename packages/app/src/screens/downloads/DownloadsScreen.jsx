@@ -76,7 +76,7 @@ export function DownloadsScreen() {
         <StatusMessage
           icon="download"
           title="No downloads"
-          message="Long-press or right-click a file on a share and choose Download to keep it for offline use."
+          message="Long-press or right-click a file on a share to download it for offline use."
         />
       )}
       {rows?.length > 0 && <ItemList rows={rows} renderRow={renderRow} sourceLabel="Downloads" />}

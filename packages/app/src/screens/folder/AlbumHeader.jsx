@@ -6,6 +6,7 @@ import { Text } from '../../components/Text.jsx'
 import { Thumbnail } from '../../components/Thumbnail.jsx'
 import { formatCount, formatRoundedDuration, joinDetails } from '../../format.js'
 import { useOpenItem } from '../../hooks/use-open-item.js'
+import { useWindowClass } from '../../hooks/use-window-class.js'
 import { getViewItems, isTrack } from './view.js'
 
 const getDistinctTagValues = (tracks, field) => [
@@ -34,6 +35,7 @@ function summarizeAlbum(view) {
 
 export function AlbumHeader({ view, title }) {
   const openItem = useOpenItem()
+  const isShort = useWindowClass() === 'short'
   const { tracks, album, artist, details } = useMemo(() => summarizeAlbum(view), [view])
   if (tracks.length === 0) return null
 
@@ -47,7 +49,7 @@ export function AlbumHeader({ view, title }) {
       <Thumbnail
         item={tracks[0]}
         iconSize={36}
-        className="aspect-square w-[30%] max-w-40 rounded-xl min-[384px]:w-[34%]"
+        className={`aspect-square w-[30%] rounded-xl min-[384px]:w-[34%] ${isShort ? 'max-w-28' : 'max-w-40'}`}
       />
       <View className="flex-1">
         <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>

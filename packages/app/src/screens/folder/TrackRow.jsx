@@ -49,8 +49,9 @@ export function TrackRow({ item: listedItem }) {
 
 function TrackMarker({ item, isCurrent }) {
   if (isCurrent) return <Icon name="volume-2" size={18} color="violet" />
-  if (item.tag?.trackNo == null)
+  if (item.tag?.trackNo == null) {
     return <Icon name={getKindInfo(item).icon} size={15} color="muted" />
+  }
   return (
     <Text variant="label" weight="regular" color="muted">
       {item.tag.trackNo}

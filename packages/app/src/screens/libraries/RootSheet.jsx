@@ -22,7 +22,7 @@ export function RootSheet({ root, onClose }) {
     remove: `Remove ${root.displayName}?`,
   }
   return (
-    <Sheet title={titles[page]} onClose={onClose}>
+    <Sheet title={titles[page]} page={page} onClose={onClose}>
       {page === 'actions' && <RootActions root={root} onPageChange={setPage} onClose={onClose} />}
       {page === 'rename' && <RenameForm root={root} onClose={onClose} />}
       {page === 'remove' && <RemoveForm root={root} onClose={onClose} />}

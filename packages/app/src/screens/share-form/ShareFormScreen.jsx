@@ -6,7 +6,6 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { Keyboard } from 'react-native'
-import { Button } from '../../components/Button.jsx'
 import { ConfirmSheet } from '../../components/ConfirmSheet.jsx'
 import { FormScreen } from '../../components/FormScreen.jsx'
 import { useLibrary } from '../../hooks/platform.js'
@@ -69,7 +68,7 @@ export function ShareFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={root ? 'Edit SMB share' : 'Add SMB share'}
-      footer={<Button label="Test" isBusy={isPending} onPress={submitForm} />}
+      submitAction={{ label: 'Test', isBusy: isPending, onPress: submitForm }}
     >
       <FormProvider {...form}>
         <ShareFields
