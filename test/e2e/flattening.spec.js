@@ -65,15 +65,11 @@ test.describe('on a share', () => {
     await expect(getBreadcrumbSegments(page)).toHaveText(['Media'])
   })
 
-  test('a breadcrumb that does not fit shows its end', async ({ page }) => {
+  test('a breadcrumb that does not fit scrolls from its end by mouse wheel', async ({ page }) => {
     await openEntries(page, DEEP_NAMES.join(' / '))
 
     await expect(getButton(getBreadcrumb(page), 'Harbor at dusk')).toBeInViewport({ ratio: 1 })
     await expect(getButton(getBreadcrumb(page), 'Media')).not.toBeInViewport()
-  })
-
-  test('a vertical mouse wheel scrolls the breadcrumb', async ({ page }) => {
-    await openEntries(page, DEEP_NAMES.join(' / '))
 
     await getButton(getBreadcrumb(page), 'Harbor at dusk').hover()
     await page.mouse.wheel(0, -1000)

@@ -98,28 +98,10 @@ test('an unreachable share dims its cached listing, except for downloads', async
   await expect(getEntry(page, 'bay.jpg')).toHaveCSS('opacity', '1')
 })
 
-test('Retry clears the banner once the share is back', async ({ page, library, startShare }) => {
-  const samba = await startShare({ directory: createTemporaryDirectory({ 'notes.txt': '' }) })
-  await library.addRoot(samba.fields)
-  await samba.kill()
-  await openEntries(page, 'media')
-  await expect(getButton(page, 'Retry')).toHaveAttribute('aria-busy', 'false')
-
-  await samba.restart()
-  await getButton(page, 'Retry').click()
-
-  await expect(page.getByRole('alert')).toBeHidden()
-  await expect(getEntry(page, 'notes.txt')).toHaveCSS('opacity', '1')
-})
-
-test.describe('after a reconnection', () => {
+test.describe('once the share is back', () => {
   test.use({ expectedConsoleErrors: /Failed to load resource/ })
 
-  test('the cover and tags that failed offline are loaded', async ({
-    page,
-    library,
-    startShare,
-  }) => {
+  test('Retry loads the listing, tags and cover', async ({ page, library, startShare }) => {
     const samba = await startShare({ directory: SAMPLE_SHARE_DIRECTORY })
     await library.addRoot({ ...samba.fields, basePath: ALBUM_PATH, displayName: 'Album' })
     await samba.kill()
@@ -128,10 +110,13 @@ test.describe('after a reconnection', () => {
     const cover = getVisibleByTestId(page, 'item-list').locator('img')
     await expect(getButton(page, 'Shuffle')).toBeVisible()
     await expect(cover).toHaveCount(0)
+    await expect(getButton(page, 'Retry')).toHaveAttribute('aria-busy', 'false')
 
     await samba.restart()
-    await library.probeRoots()
+    await getButton(page, 'Retry').click()
 
+    await expect(page.getByRole('alert')).toBeHidden()
+    await expect(getEntry(page, 'Slack Water')).toHaveCSS('opacity', '1')
     await expect(getEntry(page, 'Slack Water')).toContainText('The Ebb Engines')
     await expect.poll(() => cover.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0)
   })
