@@ -66,8 +66,9 @@ export function MiniPlayer({ item, layout: { isFloating, frame, videoFrame } }) 
 }
 
 function DetailLine({ error, artist, isFloating }) {
+  const placeholder = usePlaybackState(({ status }) => (status === 'loading' ? 'Loading…' : null))
   const time = usePlaybackClock(({ positionMs, durationMs }) =>
-    durationMs ? `${formatDuration(positionMs)} / ${formatDuration(durationMs)}` : null,
+    durationMs ? `${formatDuration(positionMs)} / ${formatDuration(durationMs)}` : placeholder,
   )
   const detail = isFloating ? joinDetails(artist, time) : (artist ?? time)
   return (

@@ -65,6 +65,13 @@ describe('audio', () => {
     expect(library.openItem.mock.calls).toEqual([['audio0'], ['audio1']])
   })
 
+  test('a gapless track change does not show as loading', async () => {
+    const { startQueue, emitEvent, getState } = createHarness()
+    await startQueue('audio')
+    await emitEvent({ type: 'track', id: 'audio1' })
+    expect(getState().status).toBe('playing')
+  })
+
   test('the lock screen gets the tags of the current and the next track', async () => {
     const { startQueue, audio } = createHarness()
     await startQueue('audio')

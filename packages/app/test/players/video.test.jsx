@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { Platform } from 'react-native'
 import { createPlaybackController } from '../../src/playback/state/playback-controller.js'
-import { createItems, createMockLibrary } from '../playback/harness.js'
+import { createItems, createMockLibrary, UNREACHABLE_ERROR } from '../playback/harness.js'
 import { trackPlayer, videoManager, vlcView } from '../stand-ins/native-players.js'
 import { createPlayers, createSource } from './fixtures.js'
 
@@ -318,12 +318,42 @@ test('a session that cannot start is reported as an error', async () => {
   expect(getEvents('error')).toMatchObject([{ code: 'failed' }])
 })
 
-test('the playback controller advances to the next video at the end of one', async () => {
-  playback = createPlaybackController({ library: createMockLibrary(), audioEngine: players.audio })
-  playback.attachVideoEngine({ current: engine })
-  await runAndFlush(() => playback.playItems({ items: createItems('video', 2), index: 0 }))
-  await emitVlcEvent('onFirstPlay', VLC_MEDIA)
-  await emitVlcEvent('onEndReached')
-  expect(vlcView.loadSource.mock.lastCall[0]).toBe('/media/video1')
-  expect(trackPlayer).toMatchObject({ activeTrack: { id: 'video1' }, playWhenReady: true })
+describe('under the playback controller', () => {
+  let library
+
+  beforeEach(async () => {
+    library = createMockLibrary()
+    playback = createPlaybackController({ library, audioEngine: players.audio })
+    playback.attachVideoEngine({ current: engine })
+    await runAndFlush(() => playback.playItems({ items: createItems('video', 2), index: 0 }))
+    await emitVlcEvent('onFirstPlay', VLC_MEDIA)
+    await emitVlcEvent('onTimeChanged', { time: 42_000 })
+  })
+
+  function failRead() {
+    library.getReadError.mockResolvedValueOnce(UNREACHABLE_ERROR)
+    return emitVlcEvent('onEncounteredError', {})
+  }
+
+  test('the next video starts at the end of one', async () => {
+    await emitVlcEvent('onEndReached')
+    expect(vlcView.loadSource.mock.lastCall[0]).toBe('/media/video1')
+    expect(trackPlayer).toMatchObject({ activeTrack: { id: 'video1' }, playWhenReady: true })
+  })
+
+  test('a failed read during playback reloads at the same position', async () => {
+    await failRead()
+    expect(vlcView.loadSource.mock.lastCall[1]).toContain('--start-time=42')
+  })
+
+  test('a failed read after a lock-screen pause leaves the video paused', async () => {
+    await emitSessionEvent('remote-pause')
+    await failRead()
+    expect(trackPlayer.playWhenReady).toBe(false)
+  })
+
+  test('a track takes the media session over', async () => {
+    await runAndFlush(() => playback.playItems({ items: createItems('audio', 2), index: 1 }))
+    expect(trackPlayer).toMatchObject({ activeTrack: { id: 'audio1' }, playWhenReady: true })
+  })
 })

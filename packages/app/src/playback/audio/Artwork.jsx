@@ -6,6 +6,9 @@ import { LoadingIndicator } from '../controls/LoadingIndicator.jsx'
 import { PlaybackError } from '../controls/PlaybackError.jsx'
 import { usePlaybackState } from '../use-playback.js'
 
+// The largest type icon that the loading indicator covers completely.
+const ICON_SIZE = 64
+
 /** @param {{ className: string }} props `className` sizes the available area. */
 export function Artwork({ item, className }) {
   const error = usePlaybackState((state) => state.error)
@@ -17,7 +20,7 @@ export function Artwork({ item, className }) {
       {size && (
         <Thumbnail
           item={item}
-          iconSize={Math.ceil(sideLength / 4)}
+          iconSize={ICON_SIZE}
           className={`absolute rounded-2xl ${error ? 'opacity-20' : ''}`}
           style={{ width: sideLength, height: sideLength }}
         />

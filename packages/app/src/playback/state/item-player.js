@@ -141,6 +141,8 @@ export function createItemPlayer({ library, store, clock, backends, onFinished }
     if (index === -1 || index === previous.queue.index) return
     engineItemId = itemId
     setCurrentItem({ ...previous.queue, index }, 0)
+    // In a gapless transition, no 'state' event follows.
+    if (previous.status === 'playing') store.setState({ status: 'playing' })
     runTask(async (isSuperseded) => {
       // After an error was shown, leaving the track is the user's choice.
       const readError = previous.error ? null : await library.getReadError(previous.item.id)
