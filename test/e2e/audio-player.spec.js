@@ -2,7 +2,7 @@
 import { writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { createImage, QUADRANT_COLORS, readQuadrantColors, writeAudio } from '../support/media.js'
-import { getButton, getEntry, getRadio, openEntries, openTab, readListedNames } from './browse.js'
+import { getButton, getRadio, openEntries, openTab, readListedNames } from './browse.js'
 import { expect } from './fixtures.js'
 import {
   connectLockScreen,
@@ -20,6 +20,9 @@ const writeTrack = (trackPath, tags, options) =>
 const getTitle = (page) => getAudioPlayer(page).getByRole('heading')
 
 const readLockScreenTitle = (page) => page.evaluate(() => navigator.mediaSession.metadata?.title)
+
+// The Video Player's tests cover the slide between the mini and full players.
+test.use({ contextOptions: { reducedMotion: 'reduce' } })
 
 test('Acceptance 7: music continues while browsing and locked, and the lock screen pauses it', async ({
   page,
@@ -113,14 +116,25 @@ test('embedded art comes first, and Folder.JPG covers a track without any', asyn
 test.describe('a file that is not audio', () => {
   test.use({ expectedConsoleErrors: /Failed to load resource/ })
 
-  test('says so, and is skipped only on request', async ({ page, directory, addShareRoot }) => {
+  let sendLockScreenCommand
+
+  test.beforeEach(async ({ page, directory, addShareRoot }) => {
     await writeFile(`${directory}/01.mp3`, 'This is a text file.')
     await writeTrack(`${directory}/02.flac`)
     await addShareRoot()
-    await openEntries(page, 'Media')
-    await getEntry(page, '01.mp3').click()
-
+    sendLockScreenCommand = await connectLockScreen(page)
+    await openEntries(page, 'Media', '01.mp3')
     await expect(getAudioPlayer(page).getByRole('alert')).toContainText('Can’t play this file')
+  })
+
+  test('is retried by the Play media key', async ({ page, directory }) => {
+    await writeTrack(`${directory}/01.mp3`, {}, { durationSeconds: 20 })
+    await sendLockScreenCommand('play')
+    await waitForPlayback(page, 'audio')
+    await expect(page.getByRole('alert')).toHaveCount(0)
+  })
+
+  test('is skipped only on request', async ({ page }) => {
     await expect(getTitle(page)).toHaveText('01.mp3')
 
     await getButton(page, 'Play next').click()

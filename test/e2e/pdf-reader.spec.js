@@ -6,7 +6,14 @@ import { QUADRANT_COLORS, readQuadrantColors } from '../support/media.js'
 import { createPdf, writeScannedPdf } from '../support/pdf.js'
 import { getButton, getEntry, getField, getVisibleText, openEntries } from './browse.js'
 import { createTemporaryDirectory, expect } from './fixtures.js'
-import { getPdfPages, measureImage, swipeLeft, swipeRight, test } from './viewer-fixtures.js'
+import {
+  expectTypeIcons,
+  getPdfPages,
+  measureImage,
+  swipeLeft,
+  swipeRight,
+  test,
+} from './viewer-fixtures.js'
 
 const BOOK = await createPdf({ pageCount: 6 })
 
@@ -32,7 +39,8 @@ async function openBook({ page, openShare }, bytes = BOOK) {
   return relay
 }
 
-test.use({ hasTouch: true })
+// The Image Viewer's tests cover the pager's animations.
+test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } })
 
 test('Acceptance 9: toggling spread mode shows two pages side by side', async ({
   page,
@@ -48,20 +56,25 @@ test('Acceptance 9: toggling spread mode shows two pages side by side', async ({
   await expect(getVisibleText(page, 'Pages 1–2 of 6')).toBeVisible()
 })
 
-for (const { toggles, swipeForward, spreads } of [
-  { toggles: ['Spread'], swipeForward: swipeLeft, spreads: '1-2, 3-4, 5-6' },
-  { toggles: ['Spread', 'Cover alone'], swipeForward: swipeLeft, spreads: '1, 2-3, 4-5, 6' },
-  { toggles: ['Spread', 'Right to left'], swipeForward: swipeRight, spreads: '2-1, 4-3, 6-5' },
-]) {
-  test(`with ${toggles.join(' and ')}, swipes show ${spreads}`, async ({ page, openShare }) => {
-    await openBook({ page, openShare })
+test('swipes show the spreads of each layout in reading order', async ({ page, openShare }) => {
+  await openBook({ page, openShare })
+  for (const { toggles, swipeForward, spreads } of [
+    { toggles: ['Spread'], swipeForward: swipeLeft, spreads: '1-2, 3-4, 5-6' },
+    { toggles: ['Cover alone'], swipeForward: swipeLeft, spreads: '1, 2-3, 4-5, 6' },
+    {
+      toggles: ['Cover alone', 'Right to left'],
+      swipeForward: swipeRight,
+      spreads: '2-1, 4-3, 6-5',
+    },
+  ]) {
+    await page.keyboard.press('Home')
     for (const name of toggles) await getSwitch(page, name).click()
-    for (const spread of spreads.split(', ')) {
+    for (const [index, spread] of spreads.split(', ').entries()) {
+      if (index > 0) await swipeForward(page)
       await expectPages(page, spread.split('-').map(Number))
-      await swipeForward(page)
     }
-  })
-}
+  }
+})
 
 test('the arrow buttons, keys and slider change the page', async ({ page, openShare }) => {
   await page.setViewportSize({ width: 1280, height: 800 })
@@ -184,20 +197,14 @@ test.describe('errors', () => {
     library,
     openShare,
   }) => {
-    const expectTypeIcons = async () => {
-      for (const name of Object.keys(BAD_FILES)) {
-        await expect(getEntry(page, name)).toBeVisible()
-        await expect(getEntry(page, name).locator('img')).toHaveCount(0)
-      }
-    }
     await openShare(BAD_FILES)
-    await expectTypeIcons()
+    await expectTypeIcons(page, Object.keys(BAD_FILES))
 
     const eventTypes = []
     library.subscribe(({ type }) => eventTypes.push(type))
     await getButton(page, 'Back').click()
     await openEntries(page, 'Share')
-    await expectTypeIcons()
+    await expectTypeIcons(page, Object.keys(BAD_FILES))
     expect(eventTypes).not.toContain('pdf-thumbnail-requested')
   })
 

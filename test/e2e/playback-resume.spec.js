@@ -36,6 +36,8 @@ async function pressAndReadStartSeconds(page, button) {
 const fastForwardVideo = (page) =>
   page.locator('video').evaluate((element) => (element.playbackRate = 16))
 
+test.use({ contextOptions: { reducedMotion: 'reduce' } })
+
 test('after 201 photos, a finished video reopens at 0:00 and an unfinished one at 1:30', async ({
   page,
   library,

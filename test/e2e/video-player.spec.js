@@ -18,7 +18,7 @@ import {
 } from './player.js'
 
 const TRANSPORT_BUTTON_NAMES = /^(Back 10 seconds|Pause|Forward 10 seconds)$/
-const SMALL_VIDEO = { durationSeconds: 100, size: '128x72', audioTracks: [] }
+const SMALL_VIDEO = { durationSeconds: 100, size: '64x36', audioTracks: [] }
 
 const createCues = (text) => [{ startMs: 0, endMs: 90_000, text }]
 
@@ -121,7 +121,7 @@ test.describe('while a video plays', () => {
   test.beforeEach(async ({ page, directory, addShareRoot }) => {
     await Promise.all([
       writeVideo(`${directory}/clip.mp4`, SMALL_VIDEO),
-      writeAudio(`${directory}/song.wav`, { durationSeconds: 60 }),
+      writeAudio(`${directory}/song.wav`, { durationSeconds: 30 }),
     ])
     await addShareRoot()
     await playVideo(page, 'clip.mp4')

@@ -1,8 +1,8 @@
 // The fixtures, locators and gestures of the Image Viewer and PDF Reader tests.
 import { readQuadrantColors } from '../support/media.js'
 import { startRelay } from '../support/relay.js'
-import { openEntries } from './browse.js'
-import { createTemporaryDirectory, test as baseTest } from './fixtures.js'
+import { getEntry, openEntries } from './browse.js'
+import { createTemporaryDirectory, expect, test as baseTest } from './fixtures.js'
 
 const GESTURE_STEP_COUNT = 6
 
@@ -35,6 +35,14 @@ export const getPdfPages = (page, pageNumber) =>
   page
     .getByRole('img', { name: new RegExp(`^Page ${pageNumber ?? '\\d+'}$`) })
     .and(page.locator('[aria-busy="false"]'))
+
+/** Waits until the tiles of `names` show no thumbnail. */
+export async function expectTypeIcons(page, names) {
+  for (const name of names) {
+    await expect(getEntry(page, name)).toBeVisible()
+    await expect(getEntry(page, name).locator('img')).toHaveCount(0)
+  }
+}
 
 /** Waits for an <img> to load. Returns its natural size and the screen area of its pixels. */
 export async function measureImage(image) {

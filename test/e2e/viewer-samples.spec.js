@@ -39,21 +39,27 @@ function expectAspectRatio(actual, { name, expected }) {
   expect(ratio, `aspect ratio of ${name}`).toBeCloseTo(1, 1)
 }
 
-for (const kind of ['image', 'video', 'pdf']) {
-  test(`every unlocked ${kind} sample gets a thumbnail`, async ({ page, openShare }) => {
-    skipWithoutPrograms(test, 'ffmpeg')
-    await openShare(path.join(SAMPLE_DIRECTORY, kind))
-    for (const { name } of listSamples(kind).filter(({ expected }) => !expected.password)) {
-      const { naturalWidth } = await measureImage(getEntry(page, name).locator('img'))
-      expect(naturalWidth, name).toBeGreaterThan(0)
-    }
-  })
+async function expectThumbnails(page, kind) {
+  for (const { name } of listSamples(kind).filter(({ expected }) => !expected.password)) {
+    const { naturalWidth } = await measureImage(getEntry(page, name).locator('img'))
+    expect(naturalWidth, `thumbnail of ${name}`).toBeGreaterThan(0)
+  }
 }
 
-test('every image sample opens upright and not blank', async ({ page, openShare }) => {
+test('every video sample gets a thumbnail', async ({ page, openShare }) => {
+  skipWithoutPrograms(test, 'ffmpeg')
+  await openShare(path.join(SAMPLE_DIRECTORY, 'video'))
+  await expectThumbnails(page, 'video')
+})
+
+test('every image sample shows in the grid, and upright in the viewer', async ({
+  page,
+  openShare,
+}) => {
   skipWithoutPrograms(test, 'ffmpeg')
   const samples = new Map(listSamples('image').map((sample) => [sample.name, sample]))
   await openShare(path.join(SAMPLE_DIRECTORY, 'image'))
+  await expectThumbnails(page, 'image')
   await expect.poll(() => readListedNames(page)).toHaveLength(samples.size)
   const names = await readListedNames(page)
 
@@ -67,8 +73,12 @@ test('every image sample opens upright and not blank', async ({ page, openShare 
   }
 })
 
-test('every PDF sample opens upright and not blank', async ({ page, openShare }) => {
+test('every PDF sample shows in the grid, and upright in the reader', async ({
+  page,
+  openShare,
+}) => {
   await openShare(path.join(SAMPLE_DIRECTORY, 'pdf'))
+  await expectThumbnails(page, 'pdf')
   for (const sample of listSamples('pdf')) {
     await openEntries(page, sample.name)
     if (sample.expected.password) {
