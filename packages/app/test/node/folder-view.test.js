@@ -1,4 +1,6 @@
 // The rows of a view, keyboard movement through them, and which listing changes reload it.
+import { describe, test } from 'node:test'
+import { expect } from 'expect'
 import { findAdjacentItem } from '../../src/lists/rows.js'
 import { createViewRows, isViewAffected } from '../../src/screens/folder/view.js'
 
@@ -22,32 +24,37 @@ describe('a fork in a grid of three columns', () => {
     expect(actual).toEqual(['CD1', ['a', 'b', 'c'], ['d'], 'CD2', 'CD3', ['e', 'f']])
   })
 
-  test.each([
+  for (const [description, itemId, move, expectedId] of [
     ['right wraps to the next row', 'c', { step: 1, isVertical: false }, 'd'],
     ['left wraps to the end of the previous row', 'd', { step: -1, isVertical: false }, 'c'],
     ['down stops at the end of a shorter row', 'c', { step: 1, isVertical: true }, 'd'],
     ['down skips headings', 'd', { step: 1, isVertical: true }, 'e'],
     ['up from the first row finds nothing', 'b', { step: -1, isVertical: true }, undefined],
-  ])('moving %s', (_, itemId, move, expectedId) => {
-    expect(findAdjacentItem(rows, itemId, move)?.id).toBe(expectedId)
-  })
+  ]) {
+    test(`moving ${description}`, () => {
+      expect(findAdjacentItem(rows, itemId, move)?.id).toBe(expectedId)
+    })
+  }
 })
 
 describe('a view of /Photos/Trips with the tile "2023 / Summer"', () => {
   const tile = { isDir: true, parentPath: '/Photos/Trips', name: '2023', label: '2023 / Summer' }
   const view = { path: '/Photos/Trips', sections: [{ path: '/Photos/Trips', items: [tile] }] }
 
-  test.each(['/', '/Photos/Trips', '/Photos/Trips/2023', '/Photos/Trips/2023/Summer/Coast'])(
-    'is affected by %s',
-    (path) => {
+  for (const path of [
+    '/',
+    '/Photos/Trips',
+    '/Photos/Trips/2023',
+    '/Photos/Trips/2023/Summer/Coast',
+  ]) {
+    test(`is affected by ${path}`, () => {
       expect(isViewAffected(view, [path])).toBe(true)
-    },
-  )
+    })
+  }
 
-  test.each(['/Music', '/Photos/Trips abroad', '/Photos/Trips/2023/Summer/Coast/Drone'])(
-    'is not affected by %s',
-    (path) => {
+  for (const path of ['/Music', '/Photos/Trips abroad', '/Photos/Trips/2023/Summer/Coast/Drone']) {
+    test(`is not affected by ${path}`, () => {
       expect(isViewAffected(view, [path])).toBe(false)
-    },
-  )
+    })
+  }
 })
