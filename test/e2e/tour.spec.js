@@ -8,11 +8,16 @@ import { getImage, getPdfPages } from './viewer-fixtures.js'
 
 const SERIOUS_IMPACTS = ['serious', 'critical']
 const MAX_TAB_PRESS_COUNT = 40
+// axe-core skips the contrast of text below another element, even a transparent one.
+const HIDE_OVERLAY_CONTAINER_CSS = `
+  [data-testid='player-overlay'] { visibility: hidden }
+  :where([data-testid='player-overlay'] > *) { visibility: visible }
+`
 
 /** Audits the page once `readyLocator` is visible. */
 async function auditScreen(screenName, readyLocator) {
   await expect(readyLocator.first()).toBeVisible()
-  const { violations } = await new AxeBuilder({ page: readyLocator.page() })
+  const { violations, passes } = await new AxeBuilder({ page: readyLocator.page() })
     // The default mode opens a second page per audit, to support cross-origin frames.
     .setLegacyMode()
     .options({ resultTypes: ['violations'], preload: false })
@@ -21,6 +26,8 @@ async function auditScreen(screenName, readyLocator) {
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
   expect.soft(actual, screenName).toEqual([])
+  const passedRuleIds = passes.map(({ id }) => id)
+  expect.soft(passedRuleIds, screenName).toContain('color-contrast')
 }
 
 async function focusWithKeyboard(locator) {
@@ -45,6 +52,7 @@ test('no screen has a serious accessibility violation', async ({ page, library, 
     await openEntries(page, name)
   }
 
+  await page.addStyleTag({ content: HIDE_OVERLAY_CONTAINER_CSS })
   await auditScreen('empty Libraries', getButton(page, 'Add local folder'))
   await getButton(page, 'Add local folder').click()
   await auditScreen('directory chooser', getButton(page, 'Parent folder'))
