@@ -5,6 +5,7 @@ import { startSamba } from '../../dev/samba.js'
 import { getArtPath } from '../../dev/samples/paths.js'
 import { createCleanupStack } from '../../packages/desktop/host/cleanup-stack.js'
 import { skipWithoutPrograms } from '../support/programs.js'
+import { startRelay } from '../support/relay.js'
 import { createTemporaryDirectory } from '../support/temporary-directory.js'
 import { monitorPage } from './page-monitor.js'
 import { createTestHost } from './test-host.js'
@@ -70,6 +71,25 @@ export const test = baseTest.extend({
       await runCleanups()
     },
     // An automatic fixture outlives `page`, so stopping a server causes no console errors.
+    { auto: true },
+  ],
+
+  /**
+   * `addRelayedRoot(directory, displayName, relayOptions)` adds a Samba share behind a relay, and
+   * resolves to `{ samba, relay, root }`.
+   */
+  addRelayedRoot: [
+    async ({ library, startShare }, use) => {
+      const { addCleanup, runCleanups } = createCleanupStack()
+      await use(async (directory, displayName, relayOptions) => {
+        const samba = await startShare({ directory })
+        const relay = await startRelay({ port: samba.port, ...relayOptions })
+        addCleanup(relay.stop)
+        const root = await library.addRoot({ ...samba.fields, port: relay.port, displayName })
+        return { samba, relay, root }
+      })
+      await runCleanups()
+    },
     { auto: true },
   ],
 

@@ -1,6 +1,5 @@
 // Downloads, and browsing a share that is unreachable.
 import { randomBytes } from 'node:crypto'
-import { startRelay } from '../support/relay.js'
 import {
   getButton,
   getEntry,
@@ -27,16 +26,13 @@ const largePhoto = Buffer.concat([readSamplePhoto('peak'), randomBytes(PADDING_B
 
 const test = baseTest.extend({
   /** The network between the library and its one share, "media". */
-  relay: async ({ library, startShare }, use) => {
+  relay: async ({ addRelayedRoot }, use) => {
     const directory = createTemporaryDirectory({
       'bay.jpg': readSamplePhoto('bay'),
       'peak.jpg': largePhoto,
     })
-    const samba = await startShare({ directory })
-    const relay = await startRelay({ port: samba.port })
-    await library.addRoot({ ...samba.fields, port: relay.port })
+    const { relay } = await addRelayedRoot(directory, 'media')
     await use(relay)
-    await relay.stop()
   },
 })
 

@@ -1,6 +1,5 @@
 // The fixtures, locators and steps of the player tests.
 import { skipWithoutPrograms } from '../support/programs.js'
-import { startRelay } from '../support/relay.js'
 import { getButton } from './browse.js'
 import { test as baseTest, createTemporaryDirectory, expect } from './fixtures.js'
 
@@ -16,20 +15,8 @@ export const test = baseTest.extend({
   },
 
   /** `addShareRoot(relayOptions)` serves `directory` from Samba, as the root "Media". */
-  addShareRoot: async ({ directory, library, startShare }, use) => {
-    let relay = null
-    await use(async (relayOptions) => {
-      const samba = await startShare({ directory })
-      relay = await startRelay({ port: samba.port, ...relayOptions })
-      const root = await library.addRoot({
-        ...samba.fields,
-        port: relay.port,
-        displayName: 'Media',
-      })
-      return { samba, relay, root }
-    })
-    await relay?.stop()
-  },
+  addShareRoot: ({ directory, addRelayedRoot }, use) =>
+    use((relayOptions) => addRelayedRoot(directory, 'Media', relayOptions)),
 })
 
 export const getVideoPlayer = (page) => page.getByRole('region', { name: 'Video player' })

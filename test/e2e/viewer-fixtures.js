@@ -1,6 +1,5 @@
 // The fixtures, locators and gestures of the Image Viewer and PDF Reader tests.
 import { readQuadrantColors } from '../support/media.js'
-import { startRelay } from '../support/relay.js'
 import { getEntry, openEntries } from './browse.js'
 import { createTemporaryDirectory, expect, test as baseTest } from './fixtures.js'
 
@@ -11,20 +10,13 @@ export const test = baseTest.extend({
    * `openShare(tree)` serves `tree` from Samba through a relay, and opens it in the Folder Browser.
    * `tree` is a directory path, or the argument of `createTemporaryDirectory`.
    */
-  openShare: async ({ page, library, startShare }, use) => {
-    let relay
-    await use(async (tree) => {
+  openShare: ({ page, addRelayedRoot }, use) =>
+    use(async (tree) => {
       const directory = typeof tree === 'string' ? tree : createTemporaryDirectory(tree)
-      const samba = await startShare({ directory })
-      relay = await startRelay({ port: samba.port })
-      await library.addRoot({ ...samba.fields, port: relay.port, displayName: 'Share' })
+      const { relay } = await addRelayedRoot(directory, 'Share')
       await openEntries(page, 'Share')
       return relay
-    })
-    // Stopping the relay under an open page would log failed requests.
-    await page.goto('about:blank')
-    await relay?.stop()
-  },
+    }),
 })
 
 /** The Image Viewer's current image. */
