@@ -43,6 +43,16 @@ describe('the media URL', () => {
     assert.equal(response.headers.get('content-range'), 'bytes */10')
   })
 
+  test('concatenates a list of ranges in the requested order', async (context) => {
+    const { url } = await openMemoryFile(context, '0123456789')
+    assert.equal(String(await fetchBytes(`${url}?ranges=7-8,1-3`)), '78123')
+  })
+
+  test('rejects a list with a range beyond the file', async (context) => {
+    const { url } = await openMemoryFile(context, '0123456789')
+    assert.equal((await fetch(`${url}?ranges=1-3,10-12`)).status, 400)
+  })
+
   test('responds to HEAD without reading', async (context) => {
     const { url, getCalls } = await openMemoryFile(context, '0123456789')
     const response = await fetch(url, { method: 'HEAD' })

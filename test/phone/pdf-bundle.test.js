@@ -1,13 +1,13 @@
 // Runs the phone's exported PDF view in Chromium as its web view does: from file://, with props
 // and events passed through the React Native bridge, and with no network besides loopback.
 import assert from 'node:assert/strict'
-import { cpSync, readdirSync, statSync } from 'node:fs'
+import { cpSync, readdirSync } from 'node:fs'
 import path from 'node:path'
 import { after, before, describe, it } from 'node:test'
 import { pathToFileURL } from 'node:url'
 import { chromium } from '@playwright/test'
+import { openLibrary } from '../../packages/desktop/host/library.js'
 import { findProgram } from '../../packages/desktop/host/programs.js'
-import { startFileServer } from '../support/file-server.js'
 import { QUADRANT_COLORS, readQuadrantColors } from '../support/media.js'
 import { createPdf } from '../support/pdf.js'
 import { requirePrograms } from '../support/programs.js'
@@ -47,15 +47,16 @@ async function waitForPdfEvent(page, eventType) {
 }
 
 describe('PDF view bundle', requirePrograms('chromium'), () => {
-  let browser, directory, server, pageUrl
+  let browser, library, pageUrl
 
   before(async () => {
-    directory = createTemporaryDirectory({
+    const directory = createTemporaryDirectory({
       'book.pdf': await createPdf(),
       'locked.pdf': await createPdf({ password: PASSWORD }),
     })
     pageUrl = createEmbeddedBundle()
-    server = await startFileServer(directory)
+    library = await openLibrary({ dataDir: createTemporaryDirectory() })
+    await library.addRoot({ kind: 'local', localUri: directory })
     browser = await chromium.launch({
       executablePath: findProgram('chromium'),
       args: [
@@ -66,13 +67,15 @@ describe('PDF view bundle', requirePrograms('chromium'), () => {
     })
   })
 
-  after(() => Promise.all([browser?.close(), server?.close()]))
+  after(() => Promise.all([browser?.close(), library?.close()]))
 
   async function openPdf(fileName) {
+    const [item] = await library.search({ query: fileName })
+    const { url, size } = await library.openItem(item.id)
     const page = await browser.newPage({ viewport: { width: 390, height: 700 }, isMobile: true })
     await page.addInitScript(installBridge, {
-      url: server.getUrl(fileName),
-      size: statSync(path.join(directory, fileName)).size,
+      url,
+      size,
       page: 1,
       layout: { spread: false, coverAlone: false, rightToLeft: false },
       margin: 0,

@@ -1,6 +1,6 @@
 // Opens a PDF with pdf.js, reading only the byte ranges that it requests.
 import { PleatError } from '@pleat/core/drivers'
-import { MAX_PIXELS } from '@pleat/core/limits'
+import { MAX_PIXELS, MAX_RANGES_PER_REQUEST } from '@pleat/core/limits'
 import pLimit from 'p-limit'
 import {
   PDFDataRangeTransport,
@@ -32,24 +32,37 @@ class RangeTransport extends PDFDataRangeTransport {
     this.url = url
     this.signal = signal
     this.onError = onError
+    this.pendingRanges = []
     this.limitConcurrency = pLimit(MAX_CONCURRENT_READS)
   }
 
-  async readRange(begin, end) {
-    const range = `bytes=${begin}-${end - 1}`
-    // Without 'no-store', the HTTP cache serializes concurrent requests for one URL.
-    const options = { headers: { range }, cache: 'no-store', signal: this.signal }
-    const response = await fetch(this.url, options)
+  /** Reads the ranges that have queued up since the previous request, in one request. */
+  async readPendingRanges() {
+    const ranges = this.pendingRanges.splice(0, MAX_RANGES_PER_REQUEST)
+    if (ranges.length === 0) return
+
+    const rangeList = ranges.map(({ begin, end }) => `${begin}-${end - 1}`).join(',')
+    const options = { cache: 'no-store', signal: this.signal }
+    const response = await fetch(`${this.url}?ranges=${rangeList}`, options)
     const bytes = new Uint8Array(await response.arrayBuffer())
-    if (!response.ok || bytes.length !== end - begin) {
-      throw new Error(`Range ${range} returned status ${response.status}, ${bytes.length} bytes`)
+    const expectedLength = ranges.reduce((sum, { begin, end }) => sum + end - begin, 0)
+    if (!response.ok || bytes.length !== expectedLength) {
+      throw new Error(
+        `Ranges ${rangeList} returned status ${response.status}, ${bytes.length} bytes`,
+      )
     }
-    return bytes
+
+    let offset = 0
+    for (const { begin, end } of ranges) {
+      this.onDataRange(begin, bytes.slice(offset, offset + end - begin))
+      offset += end - begin
+    }
   }
 
   async requestDataRange(begin, end) {
+    this.pendingRanges.push({ begin, end })
     try {
-      this.onDataRange(begin, await this.limitConcurrency(() => this.readRange(begin, end)))
+      await this.limitConcurrency(() => this.readPendingRanges())
     } catch (cause) {
       if (this.signal.aborted) return
       this.onError(new PleatError('unreachable', 'Pleat couldn’t read this file.', { cause }))

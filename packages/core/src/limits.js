@@ -9,6 +9,7 @@ export const MAX_TAG_BYTES = 32_000_000
 export const MAX_SUBTITLE_BYTES = 8_000_000
 export const MAX_HEADER_BYTES = 16 * 1024
 export const MAX_BODY_BYTES = 1024 * 1024
+export const MAX_RANGES_PER_REQUEST = 64
 export const LISTING_TIMEOUT_MS = 15_000
 
 const LIMIT_MESSAGES = {
