@@ -13,6 +13,7 @@ const INITIAL_CHUNK_BYTES = 64 * 1024
  * @property {number} end Exclusive, and at most the file's size.
  * @property {number} priority
  * @property {AbortSignal} [signal]
+ * @property {number} [readAheadBytes] How much to queue at once. By default, enough to fill the link.
  */
 
 /**
@@ -22,12 +23,12 @@ const INITIAL_CHUNK_BYTES = 64 * 1024
  * @param {FileReader} reader
  * @param {RangeOptions} options
  */
-export async function* streamRange(reader, { start, end, priority, signal }) {
+export async function* streamRange(reader, { start, end, priority, signal, readAheadBytes }) {
   const { maxReadBytes, maxConcurrentReads } = reader.ioLimits
   // Background chunks are half the size, because one may be in flight during playback.
   const isBackground = !isInteractive(priority)
   const maxChunkBytes = isBackground ? Math.ceil(maxReadBytes / 2) : maxReadBytes
-  const maxPendingChunks = isBackground ? maxConcurrentReads * 2 : maxConcurrentReads
+  const maxPendingChunks = (readAheadBytes ?? maxReadBytes * maxConcurrentReads) / maxChunkBytes
 
   const pendingChunks = []
   let chunkBytes = isBackground ? maxChunkBytes : Math.min(INITIAL_CHUNK_BYTES, maxChunkBytes)

@@ -13,6 +13,8 @@ import {
 const COVER_BASE_NAMES = ['cover', 'folder', 'front']
 // Jobs beyond the decoder's concurrency keep the link busy while other jobs decode.
 const EXTRA_JOB_COUNT = 2
+// Queues a typical photo whole, so that photos arrive in sequence and decoding overlaps reading.
+const READ_AHEAD_BYTES = 8 * 1024 * 1024
 
 const getCoverRank = ({ name }) =>
   COVER_BASE_NAMES.indexOf(name.toLowerCase().replace(/\.\w+$/, ''))
@@ -34,7 +36,7 @@ export function createThumbnails(services) {
 
     const maxDimension = getCoverRank(item) >= 0 ? ALBUM_ART_MAX_DIMENSION : THUMBNAIL_MAX_DIMENSION
     return enqueueJob(async () => {
-      const bytes = await images.readImage(source, options)
+      const bytes = await images.readImage(source, { ...options, readAheadBytes: READ_AHEAD_BYTES })
       // Decoding is cheaper than reading again, so it is not aborted.
       return images.resizeImage(bytes, maxDimension, { priority: options.priority })
     }, options)
