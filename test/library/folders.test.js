@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict'
 import { renameSync } from 'node:fs'
 import { describe, test } from 'node:test'
+import { PARTIAL_SECTION_ITEM_COUNT } from '@pleat/core/folders/folders'
 import { LISTING_TIMEOUT_MS, MAX_PATH_DEPTH } from '@pleat/core/limits'
 import { requirePrograms } from '../support/programs.js'
 import { createTemporaryDirectory } from '../support/temporary-directory.js'
@@ -73,6 +74,32 @@ describe('listings', () => {
     const { openView } = await openMemoryRoot(context, [`${deepestPath}/d/`])
     assert.equal((await openView(deepestPath)).path, deepestPath)
     await assert.rejects(openView(`${deepestPath}/d`), { code: 'too-large', message: /128 levels/ })
+  })
+})
+
+describe('a partial view', () => {
+  const names = Array.from({ length: PARTIAL_SECTION_ITEM_COUNT + 1 }, (_, index) => `${index}.jpg`)
+
+  test('has the first items in natural order', async (context) => {
+    const { peekView } = await openMemoryRoot(context, names.toReversed())
+    const view = await peekView('/', { allowPartial: true })
+    assert.equal(view.isPartial, true)
+    assert.deepEqual(getNames(getItems(view)), names.slice(0, -1))
+  })
+
+  test('is not returned for another sort order', async (context) => {
+    const { library, root, peekView } = await openMemoryRoot(context, names)
+    await library.setFolderPref({ rootId: root.id, path: '/', sortDir: 'desc' })
+    const view = await peekView('/', { allowPartial: true })
+    assert.deepEqual(getNames(getItems(view)), names.toReversed())
+  })
+
+  test('does not count hidden files toward its limit', async (context) => {
+    const { peekView } = await openMemoryRoot(context, [
+      ...names.map((name) => `._${name}`),
+      'a.jpg',
+    ])
+    assert.deepEqual(getNames(getItems(await peekView('/', { allowPartial: true }))), ['a.jpg'])
   })
 })
 

@@ -1,6 +1,6 @@
 // Favorites and star ratings.
 import { z } from 'zod'
-import { sortItems } from './folders/sort.js'
+import { sortByName, sortItems } from './folders/sort.js'
 import { writeUserData } from './items/snapshots.js'
 import { replaceRow } from './storage/database.js'
 import { parseInput } from './validation.js'
@@ -43,7 +43,7 @@ export function createFavorites({ db, events, itemStore, annotations }) {
     const order = parseInput(orderSchema, input ?? {})
     const rows = await db.query(`SELECT itemId FROM favorites ORDER BY rowid ${order.sortDir}`)
     const items = (await annotations.attachItems(rows)).map((row) => row.item)
-    return order.sortKey === 'added' ? items : sortItems(items, order)
+    return order.sortKey === 'added' ? items : sortItems(sortByName(items), order)
   }
 
   return { setFavorite, setRating, listFavorites }

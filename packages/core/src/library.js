@@ -58,8 +58,9 @@ export async function createLibrary(drivers, { isHandheld = false } = {}) {
      */
     openFolder: folders.openFolder,
     /**
-     * `({ rootId, path, exact, pinnedPath })` → View or null, from cached listings only.
-     * Flattening does not descend below `pinnedPath`.
+     * `({ rootId, path, exact, pinnedPath, allowPartial })` → View or null, from cached listings
+     * only. Flattening does not descend below `pinnedPath`. With `allowPartial`, a large directory
+     * returns sooner, with only its first items.
      */
     peekFolder: folders.peekFolder,
     /** `({ rootId, path, viewMode, sortKey, sortDir })` → FolderPref. Omitted values are kept. */

@@ -72,6 +72,7 @@
  * @property {FolderPref} pref
  * @property {RootStatus} status With 'unreachable' or 'needs-sign-in', the listing is cached.
  * @property {number} listedAt
+ * @property {boolean} [isPartial] The sections contain only their first items.
  *
  * @typedef {object} FolderPref
  * @property {'grid' | 'list' | 'music'} viewMode

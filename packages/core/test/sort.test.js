@@ -33,7 +33,7 @@ describe('sortItems', () => {
 
   test('keeps directories first in descending order', () => {
     const items = [{ name: 'z.jpg' }, { name: 'a', isDir: true }, { name: 'b', isDir: true }]
-    const actual = getNames(sortItems(items, { sortKey: 'name', sortDir: 'desc' }))
+    const actual = getNames(sortItems(sortByName(items), { sortKey: 'name', sortDir: 'desc' }))
     assert.deepEqual(actual, ['b', 'a', 'z.jpg'])
   })
 
@@ -43,7 +43,7 @@ describe('sortItems', () => {
       { name: 'a', size: 5 },
       { name: 'c', size: 9 },
     ]
-    const actual = getNames(sortItems(items, { sortKey: 'size', sortDir: 'desc' }))
+    const actual = getNames(sortItems(sortByName(items), { sortKey: 'size', sortDir: 'desc' }))
     assert.deepEqual(actual, ['c', 'a', 'b'])
   })
 

@@ -12,9 +12,10 @@ import { createViewBuilder } from './view-builder.js'
 
 /** How long flattening may continue after the first listing. */
 export const FLATTEN_TIMEOUT_MS = 3000
+export const PARTIAL_SECTION_ITEM_COUNT = 500
 
 export function createFolders(services) {
-  const { events, rootRegistry, listingStore, crawler } = services
+  const { events, settings, rootRegistry, listingStore, crawler } = services
   const buildView = createViewBuilder(services)
 
   const parseRequest = ({ rootId, path = '/', exact, pinnedPath }) => ({
@@ -78,9 +79,23 @@ export function createFolders(services) {
     return pTimeout(refreshListing(root, path), { milliseconds }).catch(loadCachedListing)
   }
 
+  function buildCachedView(request, entryLimit) {
+    const options = { showHidden: settings.getSettings().showHidden, entryLimit }
+    return buildView(request, (path) => listingStore.loadListing(request.root.id, path, options))
+  }
+
   async function peekFolder(input) {
     const request = parseRequest(input)
-    return buildView(request, (path) => listingStore.loadListing(request.root.id, path))
+    if (!input.allowPartial) return buildCachedView(request)
+
+    const view = await buildCachedView(request, PARTIAL_SECTION_ITEM_COUNT)
+    const isPartial = view?.sections.some(
+      ({ items }) => items.length === PARTIAL_SECTION_ITEM_COUNT,
+    )
+    if (!isPartial) return view
+    // The limit selects the first entries by name, so any other order needs all of them.
+    const isNameOrder = view.pref.sortKey === 'name' && view.pref.sortDir === 'asc'
+    return isNameOrder ? { ...view, isPartial } : buildCachedView(request)
   }
 
   async function openFolder(input) {

@@ -4,17 +4,25 @@ import { joinPath, splitPath } from '../paths.js'
 import { foldText } from '../text.js'
 import { isHiddenName } from './listing.js'
 
+const NO_LIMIT = -1
+
 // A directory's entries cross the native bridge as one JSON string, in both directions.
 const SELECT_LISTING = `
   SELECT listedAt, checksum, (
     SELECT json_group_array(json_array(nameHash, name, isDir, isHidden, size, modifiedAt))
-    FROM items WHERE directoryId = directories.id
+    FROM (
+      SELECT nameHash, name, isDir, isHidden, size, modifiedAt FROM items
+      WHERE directoryId = directories.id AND (? OR NOT isHidden) ORDER BY nameIndex LIMIT ?
+    )
   ) AS entriesJson
   FROM directories WHERE id = ?`
 
 const INSERT_ITEMS = `
-  INSERT INTO items (directoryId, nameHash, foldedName, name, isDir, isHidden, size, modifiedAt)
-  SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+  INSERT INTO items (
+    directoryId, nameIndex, nameHash, foldedName, name, isDir, isHidden, size, modifiedAt
+  )
+  SELECT ?, key,
+    value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
   FROM json_each(?)`
 
 const INSERT_DIRECTORY = `
@@ -36,9 +44,10 @@ const SELECT_OLDER_PATHS = `
 const SELECT_ENTRY = 'SELECT name FROM items WHERE directoryId = ? AND nameHash = ?'
 
 export function createListingStore({ db }) {
-  /** @returns {Promise<import('./listing.js').Listing | null>} */
-  async function loadListing(rootId, path) {
-    const [row] = await db.query(SELECT_LISTING, [getDirectoryId(rootId, path)])
+  /** @returns {Promise<import('./listing.js').Listing | null>} By default, with all entries. */
+  async function loadListing(rootId, path, { showHidden = true, entryLimit = NO_LIMIT } = {}) {
+    const params = [showHidden, entryLimit, getDirectoryId(rootId, path)]
+    const [row] = await db.query(SELECT_LISTING, params)
     if (!row) return null
     const entries = JSON.parse(row.entriesJson).map((values) => ({
       nameHash: values[0],

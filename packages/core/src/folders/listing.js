@@ -1,5 +1,6 @@
 // A complete listing of one directory, and the rule for which of its entries are hidden.
 import { hashText } from '../items/item-id.js'
+import { sortByName } from './sort.js'
 
 // Metadata and recycle bins that NAS systems, Windows and macOS create. Lower case.
 const SYSTEM_NAMES = new Set([
@@ -24,7 +25,7 @@ export const isHiddenName = (name) => name.startsWith('.') || SYSTEM_NAMES.has(n
  * @property {number} listedAt
  * @property {string} checksum Equal for two listings with the same entries.
  * @property {{ nameHash: string, name: string, isDir: boolean, isHidden: boolean, size: number,
- *   modifiedAt: number }[]} entries
+ *   modifiedAt: number }[]} entries In name order, which is cached with them.
  */
 
 /**
@@ -47,7 +48,7 @@ export function createListing(path, driverEntries) {
     path,
     listedAt: Date.now(),
     checksum: hashText(checksumParts.join('/')),
-    entries: [...entriesByName.values()],
+    entries: sortByName([...entriesByName.values()]),
   }
 }
 

@@ -5,7 +5,7 @@ const getTrackPosition = (tag) => `${tag.discNo ?? 1}.${tag.trackNo ?? 0}`
 
 /** Each returns a comparable value, or null if the item has none. */
 const SORT_VALUE_GETTERS = {
-  name: (_item, nameKey) => nameKey,
+  name: (_item, nameIndex) => nameIndex,
   date: (item) => item.modifiedAt,
   size: (item) => item.size,
   rating: (item) => item.stars,
@@ -22,28 +22,38 @@ function compareValues(first, second) {
   return first < second ? -1 : 1
 }
 
+/** Returns a copy of `items` with directories first, in natural order. */
+export function sortByName(items) {
+  const keyedItems = items.map((item) => ({
+    item,
+    key: (item.isDir ? '0' : '1') + getNaturalSortKey(item.name),
+  }))
+  keyedItems.sort(
+    (first, second) =>
+      compareValues(first.key, second.key) || compareValues(first.item.name, second.item.name),
+  )
+  return keyedItems.map(({ item }) => item)
+}
+
 /**
+ * @param {object[]} itemsByName Already in the order of `sortByName`, as listings are.
  * @param {{ sortKey: keyof SORT_VALUE_GETTERS, sortDir: 'asc' | 'desc' }} order
- * @returns A sorted copy of `items`.
+ * @returns A sorted copy.
  */
-export function sortItems(items, { sortKey, sortDir }) {
+export function sortItems(itemsByName, { sortKey, sortDir }) {
   const getSortValue = SORT_VALUE_GETTERS[sortKey]
   const direction = sortDir === 'desc' ? -1 : 1
 
-  const keyedItems = items.map((item) => {
-    const nameKey = getNaturalSortKey(item.name)
-    const value = getSortValue(item, nameKey)
+  const keyedItems = itemsByName.map((item, nameIndex) => {
+    const value = getSortValue(item, nameIndex)
     const fileGroup = value === null ? 2 : 1
-    return { item, nameKey, value, group: item.isDir ? 0 : fileGroup }
+    return { item, nameIndex, value, group: item.isDir ? 0 : fileGroup }
   })
   keyedItems.sort(
     (first, second) =>
       first.group - second.group ||
       direction * compareValues(first.value, second.value) ||
-      compareValues(first.nameKey, second.nameKey) ||
-      compareValues(first.item.name, second.item.name),
+      first.nameIndex - second.nameIndex,
   )
   return keyedItems.map(({ item }) => item)
 }
-
-export const sortByName = (items) => sortItems(items, { sortKey: 'name', sortDir: 'asc' })

@@ -58,6 +58,7 @@ export const MIGRATIONS = [
     name TEXT NOT NULL,
     isDir INTEGER NOT NULL,
     isHidden INTEGER NOT NULL,
+    nameIndex INTEGER NOT NULL, -- the index in the directory's natural order
     size INTEGER NOT NULL,
     modifiedAt INTEGER NOT NULL,
     PRIMARY KEY (directoryId, nameHash)

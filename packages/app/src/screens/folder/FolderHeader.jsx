@@ -73,7 +73,7 @@ function ViewToolbar({ view, gutter, hasSummary = true, onPrefChange }) {
   }, [view])
 
   return (
-    <ListToolbar summary={hasSummary && summary} paddingHorizontal={gutter}>
+    <ListToolbar summary={hasSummary && !view.isPartial && summary} paddingHorizontal={gutter}>
       <SortButton
         sortKeys={
           hasTracks || TAG_SORT_KEYS.includes(sortKey)

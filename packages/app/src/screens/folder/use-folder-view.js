@@ -11,10 +11,10 @@ import { isViewAffected } from './view.js'
 
 /**
  * @param {import('@pleat/core/records').Root} root
- * @param {{ path: string, exact?: boolean }} params
+ * @param {{ path: string, exact?: boolean, highlightedItemId?: string }} params
  * @returns `reopenFolder` lists the directory again. `reloadView` only rereads cached listings.
  */
-export function useFolderView(root, { path, exact = false }) {
+export function useFolderView(root, { path, exact = false, highlightedItemId }) {
   const library = useLibrary()
   const queryClient = useQueryClient()
   const { flattenMaxChildren, showHidden } = useSettings()
@@ -27,11 +27,20 @@ export function useFolderView(root, { path, exact = false }) {
   const viewKey = ['folder-view', ...inputs]
   const openKey = ['folder-open', ...inputs]
 
+  async function loadCachedView({ signal }) {
+    const pinnedPath = queryClient.getQueryData(viewKey)?.path
+    // A large directory first renders its leading items, unless it must scroll to a given one.
+    const allowPartial = !pinnedPath && !highlightedItemId
+    const view = await library.peekFolder({ ...request, pinnedPath, allowPartial })
+    if (!view?.isPartial || signal.aborted) return view
+    queryClient.setQueryData(viewKey, view)
+    return library.peekFolder({ ...request, pinnedPath: view.path })
+  }
+
   const viewQuery = useQuery({
     ...options,
     queryKey: viewKey,
-    queryFn: () =>
-      library.peekFolder({ ...request, pinnedPath: queryClient.getQueryData(viewKey)?.path }),
+    queryFn: loadCachedView,
     placeholderData: keepPreviousData,
     structuralSharing: false,
   })
