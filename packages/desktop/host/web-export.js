@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto'
 import { once } from 'node:events'
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
 import { text } from 'node:stream/consumers'
 import { PleatError } from '@pleat/core/drivers'
@@ -36,7 +37,9 @@ export async function ensureWebExport({ signal } = {}) {
 
   console.log('Building Pleat’s window. The first build takes about a minute.')
   rmSync(WEB_DIRECTORY, { recursive: true, force: true })
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY], {
+  const exportArguments = ['export', '--platform', 'web', '--output-dir', WEB_DIRECTORY]
+  // Metro's default leaves cores idle.
+  const expo = spawnExpo([...exportArguments, '--max-workers', String(availableParallelism())], {
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'pipe'],
     signal,
