@@ -54,7 +54,7 @@ export function defineSmbTests(connect) {
 }
 
 /** @param {ConnectSmb} connect */
-export function defineCredentialTests(connect) {
+function defineCredentialTests(connect) {
   const connectForTest = createTestConnector(connect)
   let backend
   before(async () => {
@@ -103,7 +103,7 @@ export function defineCredentialTests(connect) {
 }
 
 /** @param {ConnectSmb} connect */
-export function defineGuestTests(connect) {
+function defineGuestTests(connect) {
   const connectForTest = createTestConnector(connect)
   let backend
   before(async () => {
@@ -131,7 +131,7 @@ export function defineGuestTests(connect) {
 }
 
 /** @param {ConnectSmb} connect */
-export function defineAddressTests(connect) {
+function defineAddressTests(connect) {
   const connectForTest = createTestConnector(connect)
 
   it('connects to a host name', async (t) => {
@@ -156,7 +156,7 @@ export function defineAddressTests(connect) {
 }
 
 /** @param {ConnectSmb} connect */
-export function defineConnectionLossTests(connect) {
+function defineConnectionLossTests(connect) {
   const connectForTest = createTestConnector(connect)
   const assertUnreachable = (promise) => assert.rejects(promise, { code: 'unreachable' })
 

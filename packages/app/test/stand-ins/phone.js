@@ -12,7 +12,7 @@ import { sqliteModule } from './expo-sqlite.js'
 const STATUS_LOGON_FAILURE = '0xC000006D'
 
 export const PICKED_DIRECTORY_NAME = 'Media'
-export const LOCAL_URIS = {
+const LOCAL_URIS = {
   android: 'content://com.android.externalstorage.documents/tree/primary%3AMedia',
   ios: 'file:///private/var/mobile/File%20Provider%20Storage/Media/#Ym9va21hcms=',
 }
