@@ -20,7 +20,9 @@ const NOT_FOUND_CODES = ['ENOENT', 'ENOTDIR', 'ELOOP', 'ENAMETOOLONG', 'ERR_INVA
 const DENIED_CODES = ['EACCES', 'EPERM', 'EBUSY']
 
 // Uses half the CPU time of fs.promises.lstat, which matters in a large directory.
-const readStats = promisify(lstat)
+const lstatAsync = promisify(lstat)
+
+const readStats = (path) => lstatAsync(encodePath(path), STAT_OPTIONS)
 
 const getRealPath = async (path) => decodePath(await fs.realpath(encodePath(path), 'latin1'))
 
@@ -36,8 +38,7 @@ function translateError(cause) {
   return new PleatError('failed', `Pleat could not read from the disk (${cause.code}).`, { cause })
 }
 
-async function readEntry(name, realPath) {
-  const stats = await readStats(encodePath(realPath), STAT_OPTIONS)
+function createEntry(name, stats) {
   const entry = {
     name,
     isDir: stats.isDirectory(),
@@ -59,7 +60,7 @@ export async function openLocalDirectory(directory) {
   let isClosed = false
   const rootPath = await runOperation(async () => {
     const realPath = await getRealPath(directory)
-    if (!(await readEntry('', realPath)).isDir) throw createNotFoundError()
+    if (!(await readStats(realPath)).isDirectory()) throw createNotFoundError()
     return realPath
   })
 
@@ -81,15 +82,16 @@ export async function openLocalDirectory(directory) {
     return realPath
   }
 
-  const statPath = async (path) => readEntry(basename(path), await resolvePath(path))
+  const statPath = async (path) =>
+    createEntry(basename(path), await readStats(await resolvePath(path)))
 
   /** Returns null for an entry that is not exposed, is inaccessible or was just deleted. */
-  async function readChildEntry(parentPath, parentRealPath, dirent) {
-    const name = decodePath(dirent.name)
+  async function readChildEntry(parentPath, parentRealPath, name) {
     try {
-      return dirent.isSymbolicLink()
+      const stats = await readStats(join(parentRealPath, name))
+      return stats.isSymbolicLink()
         ? await statPath(`${parentPath}/${name}`)
-        : await readEntry(name, join(parentRealPath, name))
+        : createEntry(name, stats)
     } catch (error) {
       if (translateError(error).code === 'failed') throw error
       return null
@@ -98,18 +100,16 @@ export async function openLocalDirectory(directory) {
 
   async function listDirectory(path) {
     const realPath = await resolvePath(path)
-    const dirents = await fs.readdir(encodePath(realPath), {
-      withFileTypes: true,
-      encoding: 'latin1',
-    })
-    if (dirents.length > MAX_DIRECTORY_ENTRIES) throw createLimitError('entries')
+    // On a file system without entry types, `withFileTypes` would stat the undecoded names and fail.
+    const rawNames = await fs.readdir(encodePath(realPath), 'latin1')
+    if (rawNames.length > MAX_DIRECTORY_ENTRIES) throw createLimitError('entries')
     // Without search permission every stat fails, and the directory would appear empty.
     await fs.access(encodePath(realPath), fs.constants.X_OK)
 
     const entries = []
-    for (let index = 0; index < dirents.length; index += STAT_BATCH_SIZE) {
-      const batch = dirents.slice(index, index + STAT_BATCH_SIZE)
-      const pendingEntries = batch.map((dirent) => readChildEntry(path, realPath, dirent))
+    for (let index = 0; index < rawNames.length; index += STAT_BATCH_SIZE) {
+      const names = rawNames.slice(index, index + STAT_BATCH_SIZE).map(decodePath)
+      const pendingEntries = names.map((name) => readChildEntry(path, realPath, name))
       entries.push(...(await Promise.all(pendingEntries)))
     }
     return entries.filter(Boolean)
@@ -117,7 +117,7 @@ export async function openLocalDirectory(directory) {
 
   async function readRange(path, offset, length) {
     const realPath = await resolvePath(path)
-    const { isDir, size } = await readEntry(basename(path), realPath)
+    const { isDir, size } = createEntry(basename(path), await readStats(realPath))
     if (isDir) throw createNotFoundError()
     return readFileRange(encodePath(realPath), offset, Math.max(Math.min(length, size - offset), 0))
   }
