@@ -18,7 +18,8 @@ const SOURCE_PATTERNS = ['package-lock.json', 'patches/**', 'packages/{app,core,
 const IGNORED_PATTERNS = [
   'packages/*/{dist,node_modules,public,test}/**',
   'packages/app/{android,ios,modules,native,plugins}/**',
-  'packages/desktop/host/**',
+  // The window imports the transcoder's protocol.
+  'packages/desktop/host/**/!(protocol).js',
 ]
 
 function hashSources() {
