@@ -1,9 +1,7 @@
 // Serves the transcoder on a port of its own, behind a token and a Host check.
-import { listen } from './drivers/listen.js'
+import { createEmptyResponse, listen } from './drivers/listen.js'
 import { createTranscoder } from './ffmpeg/transcoder.js'
 import { createToken, hasLoopbackHost, hasToken } from './request-guards.js'
-
-const FORBIDDEN_RESPONSE = { status: 403, headers: { 'content-length': '0' } }
 
 /**
  * @param {{ isMediaUrl: (url: string) => Promise<boolean> }} options
@@ -14,7 +12,7 @@ export async function startTranscoderServer({ isMediaUrl }) {
   const transcoder = createTranscoder({ isMediaUrl })
   const server = await listen(async (request) => {
     const isAuthorized = hasLoopbackHost(request, server.port) && hasToken(request, token)
-    if (!isAuthorized) return FORBIDDEN_RESPONSE
+    if (!isAuthorized) return createEmptyResponse(403)
     return transcoder.handleRequest({ ...request, url: request.url.slice(`/${token}`.length) })
   })
 

@@ -3,6 +3,8 @@ import { pipeline } from 'node:stream/promises'
 import { MAX_BODY_BYTES } from '@pleat/core/limits'
 import { listenOnLoopback } from '../loopback.js'
 
+export const createEmptyResponse = (status) => ({ status, headers: { 'content-length': '0' } })
+
 /** @returns {Promise<Uint8Array | null>} Null if the body exceeds MAX_BODY_BYTES. */
 async function readBody(req) {
   if (Number(req.headers['content-length']) > MAX_BODY_BYTES) return null

@@ -1,5 +1,6 @@
 // Spawns ffmpeg and ffprobe with restricted input, and guarantees that each process is terminated.
 import { spawn } from 'node:child_process'
+import { createCancelledError } from '@pleat/core/cancellation'
 import { PleatError } from '@pleat/core/drivers'
 import { findProgram } from '../programs.js'
 import { startSourceRelay } from './source-relay.js'
@@ -20,8 +21,6 @@ const INPUT_ARGUMENTS = [
 ].flat()
 
 const MAX_LOG_LENGTH = 256 * 1024
-
-const createCancelledError = () => new PleatError('cancelled', 'The operation was cancelled.')
 
 export const createBadFileError = (cause) =>
   new PleatError('bad-file', 'This file is damaged or is not a video or audio file.', { cause })

@@ -4,13 +4,11 @@
 // - FFmpeg requests open-ended ranges, and socket buffers absorb megabytes that it never reads.
 import { randomUUID } from 'node:crypto'
 import { PleatError } from '@pleat/core/drivers'
-import { listen } from '../drivers/listen.js'
+import { createEmptyResponse, listen } from '../drivers/listen.js'
 
 const MIN_RANGE_BYTES = 128 * 1024
 const MAX_RANGE_BYTES = 4 * 1024 * 1024
 const FORWARDED_HEADERS = ['content-length', 'content-range']
-
-const createEmptyResponse = (status) => ({ status, headers: { 'content-length': '0' } })
 
 export const createReadError = (cause) =>
   new PleatError('unreachable', 'Pleat could not read this file.', { cause })

@@ -26,7 +26,7 @@ const streamRequestSchema = probeRequestSchema.extend({
 
 const serializeError = ({ code = 'failed', message }) => ({ code, message })
 
-const createEmptyResponse = (status) => ({ status, headers: RESPONSE_HEADERS })
+const createErrorResponse = (status) => ({ status, headers: RESPONSE_HEADERS })
 
 const createResponse = (contentType, body) => ({
   status: 200,
@@ -82,10 +82,10 @@ export function createTranscoder({ isMediaUrl, programPaths }) {
     /** @param {import('@pleat/core/drivers').HttpRequest} httpRequest */
     async handleRequest({ method, url, body, signal }) {
       const route = routes.get(`${method} ${url}`)
-      if (!route) return createEmptyResponse(404)
+      if (!route) return createErrorResponse(404)
       const request = parseBody(body, route.schema)
-      if (!request) return createEmptyResponse(400)
-      if (!(await isMediaUrl(request.url))) return createEmptyResponse(403)
+      if (!request) return createErrorResponse(400)
+      if (!(await isMediaUrl(request.url))) return createErrorResponse(403)
       return route.handler(request, signal)
     },
 
