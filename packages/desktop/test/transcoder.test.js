@@ -1,7 +1,7 @@
 // The transcoder over HTTP, through the window's client and a real FFmpeg.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { writeFile } from 'node:fs/promises'
+import { truncate, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { Readable } from 'node:stream'
 import { before, describe, test } from 'node:test'
@@ -10,6 +10,8 @@ import { startFileServer } from '../../../test/support/file-server.js'
 import {
   createImage,
   formatHlsPlaylist,
+  formatSrt,
+  runFfmpeg,
   writeAudio,
   writeLargeVideo,
   writeVideo,
@@ -138,6 +140,30 @@ describe('the transcoder', requirePrograms('ffmpeg', 'ffprobe'), () => {
       assert.equal((await probeFile('track.m4a')).video, null)
     })
 
+    test('reports the end of the video, not that of a longer subtitle track', async (context) => {
+      await writeFile(getPath('long.srt'), formatSrt([{ startMs: 0, endMs: 60_000, text: 'Sign' }]))
+      const inputs = ['-i', getPath('hevc.mkv'), '-i', getPath('long.srt')]
+      await runFfmpeg(getPath('subtitled.mkv'), [inputs, '-c', 'copy'])
+      const { probeFile } = await createFixture(context)
+      const { video } = await probeFile('subtitled.mkv')
+      assert.equal(Math.round(video.endMs / 1000), 5)
+    })
+
+    test('reports the declared end of a truncated AVI file', async (context) => {
+      await truncate(await writeVideo(getPath('truncated.avi'), { videoCodec: 'xvid' }), 50_000)
+      const { probeFile } = await createFixture(context)
+      const { video } = await probeFile('truncated.avi')
+      assert.equal(Math.round(video.endMs / 1000), 5)
+    })
+
+    test('reports no end if the duration is estimated from the bit rate', async (context) => {
+      const input = ['-f', 'lavfi', '-i', 'sine=duration=1']
+      await runFfmpeg(getPath('headerless.mp3'), [input, '-q:a', 0, '-write_xing', 0])
+      const { probeFile } = await createFixture(context)
+      const { audioTracks } = await probeFile('headerless.mp3')
+      assert.equal(audioTracks[0].endMs, null)
+    })
+
     test('rejects a text file', async (context) => {
       await writeFile(getPath('text.mkv'), 'not a video')
       const { probeFile } = await createFixture(context)
@@ -235,6 +261,13 @@ describe('the transcoder', requirePrograms('ffmpeg', 'ffprobe'), () => {
       context.after(otherServer.close)
       await assert.rejects(client.probeMedia(otherServer.getUrl('film.mkv')), /status 403/)
       assert.deepEqual(otherServer.requestedPaths, [])
+    })
+
+    test('keeps the media URL, which contains a token, out of process arguments', async (context) => {
+      const { probeFile, processes, fileServer } = await createFixture(context)
+      await probeFile('film.mkv')
+      const [{ spawnargs }] = processes.listSpawned()
+      assert.equal(spawnargs.join(' ').includes(fileServer.getUrl('film.mkv')), false)
     })
 
     test('rejects a position that is not an integer', async (context) => {

@@ -34,8 +34,15 @@ export async function identifyCodecs(url, signal) {
   function describeFirstTrack(type) {
     const index = tracks.findIndex((track) => track['@type'] === type)
     if (index === -1) return null
-    const codecName = formatCodecName(tracks[index])
-    return { index, codecName, mimeCodec: null, title: null, language: null, isDefault: true }
+    return {
+      index,
+      codecName: formatCodecName(tracks[index]),
+      mimeCodec: null,
+      title: null,
+      language: null,
+      isDefault: true,
+      endMs: null,
+    }
   }
 
   const video = describeFirstTrack('Video')

@@ -1,5 +1,6 @@
 // Describes the streams of a media file with ffprobe.
 import { createBadFileError } from './runner.js'
+import { getStreamEndMs } from './stream-end.js'
 
 const PROBE_BYTES = 1_000_000
 
@@ -22,6 +23,7 @@ const TEXT_SUBTITLE_CODECS = ['subrip', 'ass', 'ssa', 'webvtt', 'mov_text', 'tex
 // Other containers lack presentation timestamps (AVI) or codec headers, which MP4 requires.
 const COPYABLE_FORMATS = ['matroska', 'mov', 'flv', 'mpegts']
 const UNINDEXED_FORMATS = ['mpegts', 'mpeg', 'mpegvideo']
+const ESTIMATED_DURATION_WARNING = 'Estimating duration from bitrate'
 
 function describeStream(stream, formatName) {
   const { index, codec_name: codec, codec_tag_string: codecTag, tags = {}, disposition } = stream
@@ -37,18 +39,23 @@ function describeStream(stream, formatName) {
 
 /** @returns {Promise<import('./protocol.js').MediaInfo>} */
 export async function probeMedia(runner, url, signal) {
-  const { output } = await runner.runToCompletion('ffprobe', {
+  const { output, log } = await runner.runToCompletion('ffprobe', {
     url,
     signal,
-    inputArguments: ['-loglevel', 'error', '-probesize', `${PROBE_BYTES}`],
+    inputArguments: ['-loglevel', 'warning', '-probesize', `${PROBE_BYTES}`],
     outputArguments: ['-show_format', '-show_streams', '-of', 'json'],
   })
   const { format, streams } = JSON.parse(output)
   const [formatName] = format.format_name.split(',')
+  const hasKeyframeIndex = !UNINDEXED_FORMATS.includes(formatName)
+  const isDurationDeclared = hasKeyframeIndex && !log.includes(ESTIMATED_DURATION_WARNING)
   const listStreams = (type, predicate) =>
     streams
       .filter((stream) => stream.codec_type === type && predicate(stream))
-      .map((stream) => describeStream(stream, formatName))
+      .map((stream) => ({
+        ...describeStream(stream, formatName),
+        endMs: isDurationDeclared ? getStreamEndMs(stream, format) : null,
+      }))
 
   const [video = null] = listStreams('video', (stream) => !stream.disposition.attached_pic)
   // A broadcast recording can declare audio streams that contain no packets.
@@ -58,7 +65,7 @@ export async function probeMedia(runner, url, signal) {
   return {
     canTranscode: true,
     durationMs: Math.round(Number(format.duration) * 1000) || null,
-    hasKeyframeIndex: !UNINDEXED_FORMATS.includes(formatName),
+    hasKeyframeIndex,
     video,
     audioTracks,
     subtitleTracks: listStreams('subtitle', (stream) =>

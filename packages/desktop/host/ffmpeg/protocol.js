@@ -18,6 +18,8 @@
  * @property {string | null} title
  * @property {string | null} language
  * @property {boolean} isDefault
+ * @property {number | null} endMs The position at which the file declares that the stream ends.
+ *   Null if the duration is unknown or estimated.
  */
 
 /**

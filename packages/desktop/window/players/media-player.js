@@ -47,7 +47,8 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
   }
 
   function emitProgress() {
-    if (!loader || element.error) return
+    // An ended element reports its duration as the position, even if the file is truncated.
+    if (!loader || element.error || element.ended) return
     const positionMs = loader.getPositionMs()
     onEvent({ type: 'progress', positionMs, durationMs: loader.getDurationMs() })
   }
@@ -69,7 +70,6 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
   }
 
   function handleEnded() {
-    if (!loader?.isReady()) return
     hasEnded = true
     shouldPlay = false
     // A listener may start the next track, in which case no 'paused' state is emitted.
@@ -123,7 +123,6 @@ export function createMediaPlayer({ element, transcoder, onEvent }) {
   element.addEventListener('timeupdate', emitProgress)
   element.addEventListener('canplay', emitProgress)
   element.addEventListener('pause', handlePause)
-  element.addEventListener('ended', handleEnded)
 
   return {
     loadSource(source, positionMs) {

@@ -2,6 +2,8 @@
 // directly, through the transcoder with streams copied, or through it with streams re-encoded.
 import { preloadSource } from './direct-preload.js'
 import { attachMediaBuffer } from './media-buffer.js'
+import { trackPosition } from './position-tracker.js'
+import { createTruncatedError, isEarlyEnd, isPastAudioEnd, isTruncated } from './stream-ends.js'
 import {
   canPlayDirectly,
   createDecodeError,
@@ -31,13 +33,14 @@ const toTrack = (stream) => ({
  * @param {number} options.positionMs
  * @param {() => void} options.onReadyChange Called when the result of `isReady` changes.
  * @param {(tracks: object) => void} options.onTracks Receives the fields of a 'tracks' event.
- * @param {() => void} options.onEnded The position is past the last frame of a transcoded file.
+ * @param {() => void} options.onEnded The end of a truncated file goes to `onError` instead.
  * @param {(error: Error) => void} options.onError
  */
 export function startSourceLoader(options) {
   const { element, transcoder, cueTrack, url, onReadyChange, onTracks, onEnded, onError } = options
   const isVideoEnabled = element instanceof HTMLVideoElement
   const sourceController = new AbortController()
+  const getMaxPositionMs = trackPosition(element, sourceController.signal)
   let routeController = null
   /** @type {'direct' | 'copy' | 'encode'} */
   let route = 'direct'
@@ -50,6 +53,11 @@ export function startSourceLoader(options) {
 
   const isReady = () => pendingPositionMs === null
   const getPositionMs = () => pendingPositionMs ?? Math.round(element.currentTime * 1000)
+
+  function getDurationMs() {
+    const hasDuration = isReady() && Number.isFinite(element.duration)
+    return hasDuration ? Math.round(element.duration * 1000) : (info?.durationMs ?? null)
+  }
 
   function markReady() {
     const seconds = pendingPositionMs / 1000
@@ -110,8 +118,18 @@ export function startSourceLoader(options) {
 
     const { durationMs, hasKeyframeIndex } = info
     const canCopyType = (type) => route === 'copy' && MediaSource.isTypeSupported(type)
-    const { mimeType, tracks } = planStream(selection, canCopyType)
+    // A MediaSource plays only where each of its tracks has data.
+    const isAudioOmitted = isPastAudioEnd(selection, getPositionMs())
+    const streams = isAudioOmitted ? { ...selection, audio: null } : selection
+    const { mimeType, tracks } = planStream(streams, canCopyType)
     const buffer = await attachMediaBuffer(element, { mimeType, durationMs, signal })
+
+    function reattachAtAudioEnd() {
+      if (isPastAudioEnd(selection, getPositionMs()) !== isAudioOmitted) switchRoute(route)
+    }
+
+    element.addEventListener('seeking', reattachAtAudioEnd, { signal })
+    element.addEventListener('waiting', reattachAtAudioEnd, { signal })
     element.addEventListener('error', handleRouteFailure, { signal })
     markReady()
     transcodedStream = startTranscodedStream({
@@ -121,7 +139,8 @@ export function startSourceLoader(options) {
       signal,
       openStream: (startMs, streamSignal) =>
         transcoder.streamMedia({ url, startMs, hasKeyframeIndex, ...tracks }, streamSignal),
-      onEmpty: () => (route === 'encode' && getPositionMs() > 0 ? onEnded() : handleRouteFailure()),
+      onEmpty: () =>
+        route === 'encode' && getPositionMs() > 0 ? handleEnd() : handleRouteFailure(),
       onError: (error) => (isDecodeFailure(error) ? handleRouteFailure() : onError(error)),
     })
   }
@@ -132,6 +151,16 @@ export function startSourceLoader(options) {
     if (route === 'direct') switchRoute('copy')
     else if (route === 'copy') switchRoute('encode')
     else onError(createDecodeError(selection))
+  }
+
+  async function handleEnd() {
+    if (!isReady()) return
+    const positionMs = getMaxPositionMs()
+    // Audio that plays directly has not been probed, and its duration may be an estimate.
+    if (isEarlyEnd(positionMs, getDurationMs())) await Promise.allSettled([ensureProbed()])
+    if (sourceController.signal.aborted) return
+    if (selection && isTruncated(selection, positionMs)) onError(createTruncatedError())
+    else onEnded()
   }
 
   function attachRoute() {
@@ -161,17 +190,14 @@ export function startSourceLoader(options) {
     cueTrack.clearCues()
   }
 
+  element.addEventListener('ended', handleEnd, { signal: sourceController.signal })
   attachRoute()
 
   return {
     /** Whether the element holds this file at the right position and may be played. */
     isReady,
     getPositionMs,
-
-    getDurationMs() {
-      const hasDuration = isReady() && Number.isFinite(element.duration)
-      return hasDuration ? Math.round(element.duration * 1000) : (info?.durationMs ?? null)
-    },
+    getDurationMs,
 
     seekTo(positionMs) {
       if (isReady()) {
