@@ -4,6 +4,7 @@ import { test as baseTest, expect } from '@playwright/test'
 import { startSamba } from '../../dev/samba.js'
 import { getArtPath } from '../../dev/samples/paths.js'
 import { createCleanupStack } from '../../packages/desktop/host/cleanup-stack.js'
+import { recordExternalConnections } from '../support/outgoing-connections.js'
 import { skipWithoutPrograms } from '../support/programs.js'
 import { startRelay } from '../support/relay.js'
 import { createTemporaryDirectory } from '../support/temporary-directory.js'
@@ -23,14 +24,17 @@ export const test = baseTest.extend({
   /** Option: a RegExp for the console errors that the test causes on purpose. */
   expectedConsoleErrors: [null, { option: true }],
 
-  /** A started TestHost on a temporary data directory. */
+  /** A started TestHost. The test fails if it connects to a non-loopback host. */
   host: [
     async ({ isHandheld }, use, testInfo) => {
       skipWithoutPrograms(testInfo, 'chromium')
       const host = createTestHost({ dataDir: createTemporaryDirectory(), isHandheld })
+      const connections = recordExternalConnections()
       await host.start()
       await use(host)
       await host.stop()
+      connections.stop()
+      expect.soft(connections.externalHosts, 'connections to non-loopback hosts').toEqual([])
     },
     { auto: true },
   ],

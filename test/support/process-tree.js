@@ -21,6 +21,9 @@ function readStatusField(pid, name) {
   return status.match(new RegExp(`^${name}:\\s+(\\S+)`, 'm'))?.[1]
 }
 
+export const readCommandLine = (pid) =>
+  readProcEntry(() => readFileSync(`/proc/${pid}/cmdline`, 'utf8'), '')
+
 /** A zombie has exited, although its parent has not yet reaped it. */
 const isRunning = (pid) => ![undefined, 'Z'].includes(readStatusField(pid, 'State'))
 
