@@ -29,7 +29,7 @@ export function Thumbnail({ item, iconSize = 22, className = '', style, children
           accessibilityLabel=""
           draggable={false}
           onError={() => setFailedUrl(url)}
-          style={isPage ? styles.page : StyleSheet.absoluteFill}
+          style={[styles.image, isPage ? styles.page : StyleSheet.absoluteFill]}
         />
       ) : null}
       {hasFailed && (
@@ -54,5 +54,7 @@ function ReconnectListener({ rootId, onReconnect }) {
 }
 
 const styles = StyleSheet.create({
+  // A browser drops a click whose target unmounts before the release, as a failed image does.
+  image: { pointerEvents: 'none' },
   page: { position: 'absolute', top: '8%', right: '8%', bottom: '8%', left: '8%' },
 })
