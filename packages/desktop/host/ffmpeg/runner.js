@@ -25,6 +25,10 @@ const MAX_LOG_LENGTH = 256 * 1024
 export const createBadFileError = (cause) =>
   new PleatError('bad-file', 'This file is damaged or is not a video or audio file.', { cause })
 
+// Names are case-insensitive on Windows, where a user's HTTP_PROXY would override the relay's.
+const getEnvWithoutProxySettings = () =>
+  Object.fromEntries(Object.entries(process.env).filter(([name]) => !/_proxy$/i.test(name)))
+
 /** Distinguishes an FFmpeg build that rejects the arguments from a file that it cannot read. */
 function createExitError(log) {
   const cause = new Error(log)
@@ -73,8 +77,7 @@ export function createFfmpegRunner(
       [...INPUT_ARGUMENTS, ...inputArguments, '-i', relay.url, ...outputArguments],
       {
         stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
-        // FFmpeg would send even loopback requests to the user's http_proxy.
-        env: { ...process.env, no_proxy: '*' },
+        env: { ...getEnvWithoutProxySettings(), ...relay.env },
         windowsHide: true,
       },
     )

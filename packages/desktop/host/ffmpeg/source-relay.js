@@ -1,6 +1,6 @@
 // A private HTTP relay between one FFmpeg process and the library's proxy. It exists because:
 // - FFmpeg exits with code 0 when its input fails, so the failure has to be observed here;
-// - every local user can read process arguments, so they must not contain the proxy's token;
+// - every local user can read process arguments, so they must not grant access to the file;
 // - FFmpeg requests open-ended ranges, and socket buffers absorb megabytes that it never reads.
 import { randomUUID } from 'node:crypto'
 import { PleatError } from '@pleat/core/drivers'
@@ -9,6 +9,10 @@ import { createEmptyResponse, listen } from '../drivers/listen.js'
 const MIN_RANGE_BYTES = 128 * 1024
 const MAX_RANGE_BYTES = 4 * 1024 * 1024
 const FORWARDED_HEADERS = ['content-length', 'content-range']
+const AUTHENTICATION_CHALLENGE = {
+  status: 407,
+  headers: { 'content-length': '0', 'proxy-authenticate': 'Basic realm="relay"' },
+}
 
 export const createReadError = (cause) =>
   new PleatError('unreachable', 'Pleat could not read this file.', { cause })
@@ -28,10 +32,11 @@ export async function fetchRange(sourceUrl, { offset, length, signal }) {
 /**
  * @param {string} sourceUrl
  * @param {(error: PleatError) => void} onError Called before FFmpeg can observe the failure.
- * @returns {Promise<{ url: string, close: () => Promise<void> }>}
+ * @returns {Promise<{ url: string, env: object, close: () => Promise<void> }>} `env` holds the
+ *   credentials, as proxy settings: the only kind that FFmpeg reads from its private environment.
  */
 export async function startSourceRelay(sourceUrl, onError) {
-  const secretPath = `/${randomUUID()}`
+  const credentials = `ffmpeg:${randomUUID()}`
   // The run of consecutive bytes served since the last seek.
   let sequentialStart = 0
   let sequentialEnd = 0
@@ -61,8 +66,9 @@ export async function startSourceRelay(sourceUrl, onError) {
     return Math.min(Math.max(length, MIN_RANGE_BYTES), MAX_RANGE_BYTES)
   }
 
-  const { port, close } = await listen(async ({ url, headers, signal }) => {
-    if (url !== secretPath) return createEmptyResponse(404)
+  const { port, close } = await listen(async ({ headers, signal }) => {
+    const isAuthenticated = headers['proxy-authorization'] === `Basic ${btoa(credentials)}`
+    if (!isAuthenticated) return AUTHENTICATION_CHALLENGE
     const offset = Number(/^bytes=(\d+)-/.exec(headers.range)?.[1] ?? 0)
     const length = getRangeLength(offset)
     try {
@@ -81,5 +87,6 @@ export async function startSourceRelay(sourceUrl, onError) {
     }
   })
 
-  return { url: `http://127.0.0.1:${port}${secretPath}`, close }
+  const env = { http_proxy: `http://${credentials}@127.0.0.1:${port}` }
+  return { url: `http://127.0.0.1:${port}/input`, env, close }
 }
