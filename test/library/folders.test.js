@@ -172,7 +172,7 @@ test(
     const directory = createTemporaryDirectory(createTree(paths))
     const { relay, openView, peekView } = await openSambaRoot(context, directory)
 
-    relay.dropAfterBytes(1_000_000).then(() => relay.setOffline(true))
+    relay.dropAfterBytes(1_000_000, { isOffline: true })
     await assert.rejects(openView('/Large'), { code: 'unreachable' })
     assert.equal(await peekView('/Large'), null)
 

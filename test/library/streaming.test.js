@@ -170,7 +170,7 @@ describe('streaming from Samba', requirePrograms('smbd'), () => {
 
   test('a share lost mid-response is reported as a read error', async (context) => {
     const { library, relay, item, url } = await openSambaFile(context)
-    relay.dropAfterBytes(1_500_000).then(() => relay.setOffline(true))
+    relay.dropAfterBytes(1_500_000, { isOffline: true })
     await assert.rejects(fetchBytes(url))
     assert.equal((await library.getReadError(item.id)).code, 'unreachable')
   })

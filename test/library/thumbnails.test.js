@@ -134,7 +134,7 @@ describe('a video thumbnail', requirePrograms('smbd', 'ffmpeg'), () => {
 
   test('is retried after the connection drops during decoding', async (context) => {
     const { item, relay, openView } = await openFadingVideo(context)
-    relay.dropAfterBytes(2000).then(() => relay.setOffline(true))
+    relay.dropAfterBytes(2000, { isOffline: true })
     assert.equal(await hasThumbnail(item), false)
     relay.setOffline(false)
     await openView('/')
