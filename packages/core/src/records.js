@@ -132,4 +132,5 @@
  *   | { type: 'pdf-thumbnail-requested' }} LibraryEvent
  */
 
-export {}
+/** Whether the latest request or probe showed that the root cannot be read. */
+export const isRootOffline = ({ status }) => status === 'unreachable' || status === 'needs-sign-in'

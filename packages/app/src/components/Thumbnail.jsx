@@ -1,10 +1,10 @@
 // An item's thumbnail over its type icon, which shows while it loads and if there is none.
+import { isRootOffline } from '@pleat/core/records'
 import { Image } from 'expo-image'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useRoot } from '../hooks/queries.js'
 import { getKindInfo } from '../kinds.js'
-import { isRootOffline } from '../roots/root-status.js'
 import { Icon } from './Icon.jsx'
 
 /** `className` or `style` sets the size and radius. `children` are drawn over the image. */

@@ -1,4 +1,5 @@
 // The virtualized list behind every screen of items. Its cells are ItemCell components.
+import { isRootOffline } from '@pleat/core/records'
 import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useMemo, useRef } from 'react'
@@ -7,7 +8,6 @@ import { getRootsQuery } from '../hooks/queries.js'
 import { useOpenItem } from '../hooks/use-open-item.js'
 import { useBottomPadding, usePageLayout } from '../hooks/use-page-layout.js'
 import { useStableCallback } from '../hooks/use-stable-callback.js'
-import { isRootOffline } from '../roots/root-status.js'
 import { ItemListContext } from './ItemCell.jsx'
 import { useArrowKeyFocus } from './use-arrow-key-focus.js'
 

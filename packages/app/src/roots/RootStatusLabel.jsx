@@ -1,8 +1,9 @@
 // A root's reachability, as a colored dot and a word.
+import { isRootOffline } from '@pleat/core/records'
 import { View } from 'react-native'
 import { Text } from '../components/Text.jsx'
 import { colors } from '../theme.js'
-import { getRootStatus, isRootOffline } from './root-status.js'
+import { getRootStatus } from './root-status.js'
 
 export function RootStatusLabel({ root, variant = 'caption' }) {
   const { label, color } = getRootStatus(root)

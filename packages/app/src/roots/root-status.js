@@ -11,6 +11,4 @@ export function getRootStatus({ status, kind }) {
   return { label: STATUSES[status][kind], color: STATUSES[status].color }
 }
 
-export const isRootOffline = ({ status }) => status === 'unreachable' || status === 'needs-sign-in'
-
 export const getRootIcon = ({ kind }) => (kind === 'smb' ? 'server' : 'hard-drive')

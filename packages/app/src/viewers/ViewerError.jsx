@@ -1,6 +1,6 @@
 // The error state of a viewer, with Retry unless the error is permanent.
+import { isPermanentError } from '@pleat/core/drivers'
 import { StatusMessage } from '../components/StatusMessage.jsx'
-import { isPermanentError } from '../errors.js'
 import { getKindInfo } from '../kinds.js'
 
 const TITLES_BY_KIND = { image: 'Can’t show this picture', pdf: 'Can’t open this PDF' }

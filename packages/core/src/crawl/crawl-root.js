@@ -5,7 +5,7 @@ import { invalidatesListing } from '../folders/listing-store.js'
 import { createListing } from '../folders/listing.js'
 import { MAX_PATH_DEPTH } from '../limits.js'
 import { joinPath } from '../paths.js'
-import { isRootOffline } from '../roots/root-registry.js'
+import { isRootOffline } from '../records.js'
 import { Priority } from '../roots/scheduler.js'
 
 // The scheduler limits the requests in flight. This limits the listings held in memory.

@@ -124,6 +124,3 @@ export async function loadRootRegistry({ db, events, drivers: { connect, probeHo
     },
   }
 }
-
-/** Whether the latest request or probe showed that the root cannot be read. */
-export const isRootOffline = ({ status }) => status === 'unreachable' || status === 'needs-sign-in'

@@ -1,7 +1,7 @@
 // Selects where an item's bytes come from: a completed download, or its root.
 import pTimeout from 'p-timeout'
 import { isSameVersion } from '../items/item-store.js'
-import { isRootOffline } from '../roots/root-registry.js'
+import { isRootOffline } from '../records.js'
 
 // How long opening a downloaded file waits to learn whether the share has a newer version.
 const VERSION_CHECK_TIMEOUT_MS = 1000

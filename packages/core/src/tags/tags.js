@@ -1,12 +1,12 @@
 // Reads audio tags on demand, and caches them together with the embedded art.
 import { createTaskDeduplicator } from '../cancellation.js'
-import { PleatError } from '../drivers.js'
+import { isPermanentError, PleatError } from '../drivers.js'
 import { getFileType } from '../items/file-types.js'
 import { getDirectoryId } from '../items/item-id.js'
 import { Priority } from '../roots/scheduler.js'
 import { replaceRow } from '../storage/database.js'
 import { createTaskQueue } from '../task-queue.js'
-import { ALBUM_ART_MAX_DIMENSION, isDecodeError } from '../thumbnails/thumbnail-rules.js'
+import { ALBUM_ART_MAX_DIMENSION } from '../thumbnails/thumbnail-sizes.js'
 import { parseTags } from './parse-tags.js'
 import { createTag } from './tag-record.js'
 
@@ -35,7 +35,7 @@ export function createTags(services) {
       await thumbnailCache.saveThumbnail(item, jpeg)
       return jpeg.bytes
     } catch (error) {
-      if (isDecodeError(error)) return null
+      if (isPermanentError(error.code)) return null
       throw error
     }
   }

@@ -1,13 +1,10 @@
 // Returns an item's thumbnail from the cache, or generates it on demand.
 import { createTaskDeduplicator } from '../cancellation.js'
+import { isPermanentError } from '../drivers.js'
 import { getDirectoryId } from '../items/item-id.js'
 import { Priority } from '../roots/scheduler.js'
 import { createTaskQueue } from '../task-queue.js'
-import {
-  ALBUM_ART_MAX_DIMENSION,
-  isDecodeError,
-  THUMBNAIL_MAX_DIMENSION,
-} from './thumbnail-rules.js'
+import { ALBUM_ART_MAX_DIMENSION, THUMBNAIL_MAX_DIMENSION } from './thumbnail-sizes.js'
 
 // In order of preference.
 const COVER_BASE_NAMES = ['cover', 'folder', 'front']
@@ -45,7 +42,7 @@ export function createThumbnails(services) {
   /** A decode error is cached. Any other error is not, so the next request tries again. */
   async function generateThumbnail(item, signal) {
     const jpeg = await generateJpeg(item, signal).catch((error) => {
-      if (isDecodeError(error)) return null
+      if (isPermanentError(error.code)) return null
       throw error
     })
     // With a full disk the thumbnail is still served, uncached.

@@ -1,10 +1,10 @@
 // Says why playback stopped, with the action that can continue it.
+import { isPermanentError } from '@pleat/core/drivers'
 import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo, ScrollView, View } from 'react-native'
 import { Button } from '../../components/Button.jsx'
 import { Icon } from '../../components/Icon.jsx'
 import { Text } from '../../components/Text.jsx'
-import { isPermanentError } from '../../errors.js'
 import { useRoot } from '../../hooks/queries.js'
 import { ReauthorizeSheet } from '../../roots/ReauthorizeSheet.jsx'
 import { hasNextItem } from '../state/playback-store.js'

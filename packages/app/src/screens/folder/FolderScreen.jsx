@@ -1,12 +1,12 @@
 // The Folder Browser. Params: { rootId, path, exact?, highlightedItemId? }.
 import { splitPath } from '@pleat/core/paths'
+import { isRootOffline } from '@pleat/core/records'
 import { useEffect } from 'react'
 import { BrowseScreen } from '../../components/BrowseScreen.jsx'
 import { StatusMessage } from '../../components/StatusMessage.jsx'
 import { useLibrary } from '../../hooks/platform.js'
 import { useRoot } from '../../hooks/queries.js'
 import { ReauthorizeSheet } from '../../roots/ReauthorizeSheet.jsx'
-import { isRootOffline } from '../../roots/root-status.js'
 import { showErrorToast } from '../../toast.js'
 import { FolderHeader } from './FolderHeader.jsx'
 import { FolderList } from './FolderList.jsx'

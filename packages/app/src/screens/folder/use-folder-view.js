@@ -1,4 +1,5 @@
 // Loads a directory's view: from cached listings at once, then from the root itself.
+import { isRootOffline } from '@pleat/core/records'
 import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useId } from 'react'
@@ -6,7 +7,6 @@ import { useLibrary } from '../../hooks/platform.js'
 import { useSettings } from '../../hooks/queries.js'
 import { useLibraryEvent } from '../../hooks/use-library-event.js'
 import { useStableCallback } from '../../hooks/use-stable-callback.js'
-import { isRootOffline } from '../../roots/root-status.js'
 import { isViewAffected } from './view.js'
 
 /**

@@ -1,5 +1,5 @@
 // Takes core's PDF thumbnail jobs one at a time, and reports those that fail.
-import { isPermanentError } from '../../errors.js'
+import { isPermanentError } from '@pleat/core/drivers'
 
 export const JOB_TIMEOUT_MS = 30_000
 
