@@ -166,6 +166,8 @@ test.describe('while a video plays', () => {
   })
 
   test('Space, the arrows and Escape control it', async ({ page }) => {
+    // The pressed tile keeps the focus, and so Space, until the player has slid over it.
+    await expect(page.getByTestId('item-cell').and(page.locator(':focus'))).toHaveCount(0)
     await page.keyboard.press('Space')
     await expect(page.locator('video')).toHaveJSProperty('paused', true)
     const pausedPositionMs = await readPositionMs(page)
