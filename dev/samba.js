@@ -1,5 +1,6 @@
 // A private smbd on loopback. It runs as root or as an ordinary user, and adds no system user.
 import { execFile, spawn } from 'node:child_process'
+import { randomInt } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtemp, readFile, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:net'
@@ -14,6 +15,9 @@ import { formatSambaConfig } from './samba-config.js'
 
 export { SUPPORTED_VARIANTS } from './samba-config.js'
 
+// Below the ephemeral range, where the OS could assign the port to another socket before smbd binds.
+const MIN_PORT = 20_000
+const MAX_PORT = 32_000
 const START_TIMEOUT_MS = 30_000
 const POLL_INTERVAL_MS = 20
 
@@ -150,9 +154,14 @@ export async function startSamba({
 }
 
 export async function findFreePort(host) {
-  const server = createServer().listen(0, host)
-  await once(server, 'listening')
-  const { port } = server.address()
+  const port = randomInt(MIN_PORT, MAX_PORT)
+  const server = createServer().listen(port, host)
+  try {
+    await once(server, 'listening')
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return findFreePort(host)
+    throw error
+  }
   await once(server.close(), 'close')
   return port
 }
